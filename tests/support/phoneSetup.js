@@ -1,0 +1,10 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Hermes has no plural rules, so nothing may depend on them.
+delete Intl.PluralRules;
