@@ -1,0 +1,75 @@
+import { MAX_EXPONENT, MIN_EXPONENT } from './limits.js';
+import { curveTime, DEFAULT_THRESHOLD_SEC, stopsBetween } from './reciprocity.js';
+
+export const GOOD_FIT_STOPS = 1 / 3;
+
+const LOWEST_THRESHOLD_LOG = Math.log(0.001);
+const NO_SUMS = { n: 0, x: 0, xx: 0, e: 0, xe: 0 };
+
+/** The exponent that turns one reading into its known result. */
+export const exponentThrough = ({ metered, corrected }, pivotSec = DEFAULT_THRESHOLD_SEC) =>
+  Math.log(corrected / pivotSec) / Math.log(metered / pivotSec);
+
+// In log space the law is a hinge: the excess e = ln(corrected / metered) is
+// (p - 1)(x - ln T) for x = ln(metered) above the threshold T, and 0 below it.
+const toPoint = ({ metered, corrected }) => ({
+  x: Math.log(metered),
+  e: Math.log(corrected / metered),
+});
+
+const addPoint = (sums, { x, e }) => ({
+  n: sums.n + 1,
+  x: sums.x + x,
+  xx: sums.xx + x * x,
+  e: sums.e + e,
+  xe: sums.xe + x * e,
+});
+
+/** The least-squares hinge at `knee`, from the sums over the points above it. */
+function hingeAt(knee, { n, x, xx, e, xe }) {
+  const spread = xx - 2 * knee * x + n * knee * knee;
+  const pull = xe - knee * e;
+  const freeSlope = spread > 1e-12 ? pull / spread : 0;
+  const slope = Math.min(MAX_EXPONENT - 1, Math.max(MIN_EXPONENT - 1, freeSlope));
+  return { knee, slope, explained: 2 * slope * pull - slope * slope * spread };
+}
+
+/** Between two readings the best knee is at an end, or where a line through the rest is zero. */
+function kneesBetween(low, high, { n, x, xx, e, xe }) {
+  const slope = (n * xe - x * e) / (n * xx - x * x);
+  const zeros = [slope, MAX_EXPONENT - 1].map(rise => (x - e / rise) / n);
+  return [low, ...zeros.filter(knee => knee > low && knee < high)];
+}
+
+function freeHinge(points) {
+  let sums = NO_SUMS;
+  let best = { knee: 0, slope: 0, explained: 0 };
+  for (let index = points.length - 1; index >= 0; index--) {
+    sums = addPoint(sums, points[index]);
+    const low = points[index - 1]?.x ?? Math.min(LOWEST_THRESHOLD_LOG, points[0].x);
+    for (const knee of kneesBetween(low, points[index].x, sums)) {
+      const hinge = hingeAt(knee, sums);
+      if (hinge.explained > best.explained + 1e-12) best = hinge;
+    }
+  }
+  return best;
+}
+
+const hingeAtOneSecond = points =>
+  hingeAt(0, points.filter(({ x }) => x > 0).reduce(addPoint, NO_SUMS));
+
+/** Fits sorted rows. The errors are those of the rounded figures that the user would adopt. */
+export function fitPowerLaw(rows, { freeThreshold = false } = {}) {
+  const { knee, slope } = (freeThreshold ? freeHinge : hingeAtOneSecond)(rows.map(toPoint));
+  const curve = {
+    model: 'power',
+    exponent: Number((1 + slope).toFixed(3)),
+    thresholdSec: Number(Math.exp(knee).toPrecision(3)),
+    smooth: freeThreshold,
+  };
+  const errors = rows.map(row => {
+    const fittedSec = curveTime(curve, row.metered);
+    return { ...row, fittedSec, stops: stopsBetween(row.corrected, fittedSec) };
+  });
+  return { curve, errors, worstStops: Math.max(...errors.map(({ stops }) => Math.abs(stops))) };
+}
