@@ -1,0 +1,34 @@
+import moment from 'moment';
+import 'moment/locale/de';
+import 'moment/locale/fr';
+import 'moment/locale/ja';
+import 'moment/locale/zh-cn';
+import 'moment/locale/zh-tw';
+import { uses24HourClock } from 'react-native-localize';
+
+// Under Metro, asking moment for a locale that is not imported above is fatal.
+const STYLES = {
+  en: { locale: 'en', date: 'ddd, ll', time12: 'h:mm:ss A' },
+  de: { locale: 'de', date: 'ddd, ll', time12: 'h:mm:ss A' },
+  fr: { locale: 'fr', date: 'ddd ll', time12: 'h:mm:ss A' },
+  ja: { locale: 'ja', date: 'll(ddd)', time12: 'Ah:mm:ss' },
+  'zh-Hans': { locale: 'zh-cn', date: 'll ddd', time12: 'Ah:mm:ss' },
+  'zh-Hant': { locale: 'zh-tw', date: 'll ddd', time12: 'Ah:mm:ss' },
+};
+
+export function dateFormats(language) {
+  const style = STYLES[language];
+  const at = ms => moment(ms).locale(style.locale);
+  const date = ms => at(ms).format(style.date);
+  const time = ms => at(ms).format(uses24HourClock() ? 'HH:mm:ss' : style.time12);
+  return {
+    date,
+    time,
+    dateTime: ms => `${date(ms)} ${time(ms)}`,
+    /** `date` is null when the exposure ends on the day that it starts. */
+    closeAt: ({ startedAt, endAt }) => ({
+      time: time(endAt),
+      date: at(endAt).isSame(startedAt, 'day') ? null : date(endAt),
+    }),
+  };
+}

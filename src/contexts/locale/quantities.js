@@ -1,0 +1,84 @@
+import { DAY, HOUR, MINUTE, MM_PER_UNIT } from '../../redux/photography';
+
+const SHORTEST_DECIMAL_SEC = 0.3;
+
+const roundTo = (value, digits) => Number(value.toFixed(digits));
+
+function split(seconds) {
+  return {
+    d: Math.floor(seconds / DAY),
+    h: Math.floor((seconds % DAY) / HOUR),
+    min: Math.floor((seconds % HOUR) / MINUTE),
+    s: seconds % MINUTE,
+  };
+}
+
+const digitsFor = seconds => (seconds < 1 ? 2 : seconds < MINUTE ? 1 : 0);
+
+/** Whole seconds as m:ss or h:mm:ss. Hours run past 24. */
+export function counter(seconds) {
+  const { d, h, min, s } = split(seconds);
+  const pad = value => String(value).padStart(2, '0');
+  return d || h ? `${d * 24 + h}:${pad(min)}:${pad(s)}` : `${min}:${pad(s)}`;
+}
+
+export function quantityFormats(language, t) {
+  const formatters = new Map();
+
+  function number(value, most = 1, least = 0) {
+    const key = `${most}/${least}`;
+    if (!formatters.has(key)) {
+      const options = { maximumFractionDigits: most, minimumFractionDigits: least };
+      formatters.set(key, new Intl.NumberFormat(language, options));
+    }
+    return formatters.get(key).format(value);
+  }
+
+  const withUnit = (unit, value) => t(`unit.${unit}`, { value });
+
+  function secondsFigure(value, digits = digitsFor(value)) {
+    if (value >= SHORTEST_DECIMAL_SEC && value !== 1 / 2 && value !== 1 / 3) {
+      return number(value, digits);
+    }
+    const denominator = 1 / value;
+    return denominator < 100 ? `1/${number(denominator, 1)}` : `1/${Math.round(denominator)}`;
+  }
+
+  const seconds = (value, digits) => withUnit('s', value ? secondsFigure(value, digits) : 0);
+
+  // Rounding comes before splitting, or 3599.99 s would read "59 min 60 s".
+  function duration(value, digits = digitsFor(value)) {
+    const rounded = roundTo(value, digits);
+    if (rounded < MINUTE) return seconds(value, digits);
+    return Object.entries(split(rounded))
+      .filter(([, amount]) => amount > 0)
+      .map(([unit, amount]) => withUnit(unit, number(amount, digits)))
+      .join(t('unit.joiner'));
+  }
+
+  function signed(value, digits = 1) {
+    const rounded = roundTo(value, digits);
+    const sign = rounded > 0 ? '+' : rounded < 0 ? '−' : '±';
+    return sign + number(Math.abs(rounded), digits);
+  }
+
+  return {
+    number,
+    signed,
+    seconds,
+    duration,
+    /** A time as typed or tabled, with its decimals kept. */
+    exactDuration: value =>
+      value < 1 && roundTo(value, 3) === value && !Number.isInteger(1 / value)
+        ? withUnit('s', number(value, 3))
+        : duration(value, 3),
+    /** From a minute up a time is shown both ways. */
+    bothWays(value) {
+      const [inUnits, inSeconds] = [duration(value), seconds(value)];
+      return inUnits === inSeconds ? inSeconds : `${inUnits} (${inSeconds})`;
+    },
+    stops: (value, digits = 1) => withUnit('stops', signed(value, digits)),
+    factor: value => `${number(value, 2)}×`,
+    length: (mm, unit = 'mm') => withUnit(unit, number(mm / MM_PER_UNIT[unit], 2)),
+  };
+}

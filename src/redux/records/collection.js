@@ -1,0 +1,51 @@
+import { createAction } from '@reduxjs/toolkit';
+import uuid from 'react-native-uuid';
+
+export const newId = () => uuid.v4();
+
+/** An edit always outranks the record it replaces, even after the clock is set back. */
+export const touched = (record, now) => ({
+  ...record,
+  updatedAt: Math.max(now, (record.updatedAt ?? 0) + 1),
+});
+
+/** Records from storage or a backup, by slice name. For each id the newer `updatedAt` wins. */
+export const recordsMerged = createAction('records/merged');
+
+export function mergeRecords(records, incoming) {
+  const byId = new Map(records.map(record => [record.id, record]));
+  for (const record of incoming) {
+    if (record.updatedAt > (byId.get(record.id)?.updatedAt ?? -1)) byId.set(record.id, record);
+  }
+  return [...byId.values()];
+}
+
+export function upsert(records, record) {
+  const index = records.findIndex(({ id }) => id === record.id);
+  return index < 0 ? [...records, record] : records.map((old, at) => (at === index ? record : old));
+}
+
+/** A slice that is a plain array of records, in no set order. Immer would walk all of them. */
+export function createCollection(name) {
+  const saved = createAction(`${name}/saved`);
+  const removed = createAction(`${name}/removed`);
+
+  function reducer(records = [], action) {
+    if (saved.match(action)) return upsert(records, action.payload);
+    if (removed.match(action)) {
+      const ids = new Set(action.payload);
+      return records.filter(({ id }) => !ids.has(id));
+    }
+    if (recordsMerged.match(action) && action.payload[name]?.length) {
+      return mergeRecords(records, action.payload[name]);
+    }
+    return records;
+  }
+
+  const save =
+    fields =>
+    (dispatch, _getState, { clock }) =>
+      dispatch(saved(touched({ ...fields, id: fields.id ?? newId() }, clock.now()))).payload;
+
+  return { reducer, save, saved, removed };
+}

@@ -1,0 +1,47 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { recordsMerged, touched } from '../records/collection';
+import { CUES } from '../records/vocabulary';
+
+const RECENT_FILMS = 6;
+
+export const DEFAULT_SETTINGS = {
+  updatedAt: 0,
+  language: 'system',
+  activeCameraId: null,
+  activeLensId: null,
+  recentFilmIds: [],
+  theme: 'dark',
+  redMode: false,
+  lengthUnit: 'mm',
+  ndUnit: 'stops',
+  leadInSec: 3,
+  sound: true,
+  vibration: true,
+  cues: Object.fromEntries(CUES.map(cue => [cue, true])),
+};
+
+const slice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    changed: (settings, { payload }) => touched({ ...settings, ...payload.changes }, payload.now),
+  },
+  extraReducers: builder =>
+    builder.addCase(recordsMerged, (settings, { payload }) =>
+      payload.settings?.updatedAt > settings.updatedAt ? payload.settings : settings,
+    ),
+});
+
+export const settingsReducer = slice.reducer;
+
+export const selectSettings = state => state.settings;
+
+export const changeSettings =
+  changes =>
+  (dispatch, _getState, { clock }) =>
+    dispatch(slice.actions.changed({ changes, now: clock.now() }));
+
+export const rememberFilm = filmId => (dispatch, getState) => {
+  const others = getState().settings.recentFilmIds.filter(id => id !== filmId);
+  dispatch(changeSettings({ recentFilmIds: [filmId, ...others].slice(0, RECENT_FILMS) }));
+};
