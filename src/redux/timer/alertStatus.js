@@ -2,7 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const slice = createSlice({
   name: 'alertStatus',
-  // `problem` is why a locked phone would stay silent, or null.
+  // `problem` is why a locked phone would stay silent:
+  // 'notifications', 'exactAlarms', 'channel', 'failed' (arming threw) or null.
   initialState: { problem: null },
   reducers: {
     alertStatusChanged: (status, { payload }) => ({ ...status, ...payload }),

@@ -1,0 +1,1 @@
+export const clipboard = { copy: async text => navigator.clipboard.writeText(text) };

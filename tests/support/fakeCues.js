@@ -1,0 +1,18 @@
+/** `sounded` and `vibrated` list the cues' names in order. Clear `isAudible` for a muted phone. */
+export function createFakeCues() {
+  const fake = {
+    sounded: [],
+    vibrated: [],
+    isAudible: true,
+    playsInBackground: false,
+    prepare() {},
+    async sound(cue) {
+      fake.sounded.push(cue);
+      return fake.isAudible;
+    },
+    vibrate(cue) {
+      fake.vibrated.push(cue);
+    },
+  };
+  return fake;
+}
