@@ -1,5 +1,5 @@
 export { parseDuration } from './duration.js';
 export { MAX_INPUT_LENGTH } from './entry.js';
 export { parseNumber, parseStops } from './number.js';
-export { parseTable } from './table/parseTable.js';
+export { MAX_TABLE_KB, parseTable } from './table/parseTable.js';
 export { durationToText, numberToText, tableToText } from './toText.js';

@@ -1,30 +1,86 @@
-import { MIN_ROWS, tableFaults } from '../../tableRules.js';
-import { parseDuration } from '../duration.js';
+import { MAX_ROWS, MIN_ROWS } from '../../tableRules.js';
+import { decimalMarkOf } from '../quantity.js';
+import { findBody } from './body.js';
+import { isFilled } from './cells.js';
+import { chooseColumns } from './columns.js';
+import { hintsIn } from './headings.js';
+import { settleMeaning } from './meaning.js';
+import { splitRecords } from './records.js';
+import { findSidewaysBody } from './sideways.js';
 
-export const parseTable = (text, language) => {
-  const rows = [];
-  const skipped = [];
-  for (const [index, content] of text.split(/\r\n|\r|\n/).entries()) {
-    const line = index + 1;
-    const cells = content.trim().split(/[\t;]| +/);
-    if (!/\d/.test(content)) {
-      skipped.push(...(content.trim() ? [{ line, text: content }] : []));
-      continue;
-    }
-    const [metered, corrected] = cells.map(cell => parseDuration(cell, language).seconds);
-    if (cells.length !== 2 || !metered || !corrected) {
-      return { error: 'unclearLine', line, cell: content };
-    }
-    rows.push({ metered, corrected });
+export const MAX_TABLE_KB = 100;
+const MAX_BYTES = MAX_TABLE_KB * 1024;
+// Far more numbers than the longest table holds: refused before any of them is read.
+const MAX_NUMBERS = MAX_ROWS * 25;
+
+const TOO_MANY_ROWS = { error: 'tooManyRows', max: MAX_ROWS };
+
+const utf8Length = text =>
+  text.length +
+  text.replace(/[^\u0080-\uffff]/g, '').length +
+  text.replace(/[^\u0800-\ud7ff\ue000-\uffff]/g, '').length;
+
+const sizeFault = text => {
+  if (text.length > MAX_BYTES || utf8Length(text) > MAX_BYTES) {
+    return { error: 'tooLarge', maxKb: MAX_TABLE_KB };
   }
-  if (rows.length < MIN_ROWS) {
+  if (!text.trim()) {
+    return { error: 'empty' };
+  }
+  return text.split(/[\d０-９¼-¾⅐-⅞]+/).length > MAX_NUMBERS ? TOO_MANY_ROWS : null;
+};
+
+const rowCountFault = ({ body }) => {
+  if (body.length === 0) {
     return { error: 'tooFewRows', min: MIN_ROWS };
   }
-  return (
-    tableFaults(rows)[0] ?? {
-      rows: [...rows].sort((a, b) => a.metered - b.metered),
-      reading: { layout: 'rows', values: 'times', sorted: false },
-      skipped,
-    }
-  );
+  return body.length > MAX_ROWS ? TOO_MANY_ROWS : null;
+};
+
+const describe = (found, { layout, columns, notes, answers }) => ({
+  rows: found.rows,
+  reading: {
+    layout,
+    values: found.values === 'added' ? 'times' : found.values,
+    added: found.values === 'added',
+    stopsFor: found.values === 'stops' ? (answers.stopsFor ?? 'time') : null,
+    sorted: found.sorted,
+    swapped: found.corrected.index < found.metered.index,
+    decimalMark: found.decimalMark,
+    notRecommendedFromSec: found.notRecommendedFromSec,
+  },
+  skipped: [...notes, ...found.leftOut]
+    .map(({ line, raw }) => ({ line, text: raw }))
+    .sort((a, b) => a.line - b.line),
+  ignoredColumns: columns
+    .filter(column => column !== found.metered && column !== found.corrected)
+    .filter(({ cells }) => cells.some(isFilled))
+    .map(({ index, label, cells }) => ({ index, label: label || cells.find(isFilled).text })),
+});
+
+export const parseTable = (pasted, language, answers = {}) => {
+  const text = String(pasted ?? '');
+  const refusal = sizeFault(text);
+  if (refusal) {
+    return refusal;
+  }
+  const records = splitRecords(text);
+  const sideways = findSidewaysBody(records);
+  const table = sideways ?? findBody(records);
+  const chosen = table.error ? table : (rowCountFault(table) ?? chooseColumns(table));
+  // Counted again, because columns printed side by side have now become rows.
+  const fault = chosen.error ? chosen : rowCountFault(chosen);
+  if (fault) {
+    return fault;
+  }
+  const context = {
+    ...chosen,
+    answers,
+    layout: sideways ? 'sideways' : 'rows',
+    notes: table.notes,
+    hints: hintsIn(table.notes.map(({ raw }) => raw)),
+    decimalMark: decimalMarkOf(language),
+  };
+  const found = settleMeaning(context);
+  return found.error ? found : describe(found, context);
 };

@@ -1,0 +1,75 @@
+import Papa from 'papaparse';
+
+import { describeCell, holdsPair, isBroken, isEntry, isText } from './cells.js';
+import { namesExposure, readHeading } from './headings.js';
+
+const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t ]*$/i;
+const NO_QUOTES = '\u0000';
+const SAMPLE_RECORDS = 260;
+
+const parse = (lines, delimiter, quoteChar) =>
+  Papa.parse(lines.map(({ text }) => text).join('\n'), { delimiter, newline: '\n', quoteChar });
+
+// A quote also means seconds, so one that is never closed, or swallows rows, is plain text.
+const parseFields = (lines, delimiter) => {
+  const { data, errors } = parse(lines, delimiter, '"');
+  const swallowsRow = field => field.includes(delimiter) && /\n[^a-z\n]{0,3}\d/i.test(field);
+  return errors.length > 0 || data.some(fields => fields.some(swallowsRow))
+    ? parse(lines, delimiter, NO_QUOTES).data
+    : data;
+};
+
+export const splitDelimited = (lines, delimiter) => {
+  let next = 0;
+  return parseFields(lines, delimiter).map(fields => {
+    const spanned = lines.slice(next, next + fields.join('').split('\n').length);
+    const { line } = spanned[0];
+    next += spanned.length;
+    const raw = spanned.map(source => source.raw).join(' ');
+    return { line, raw, cells: fields.map(field => describeCell(field, line)) };
+  });
+};
+
+const rowsPartedBy = (lines, delimiter) => {
+  const sample = lines.filter(({ text }) => text.includes(delimiter) && /\d/.test(text));
+  return splitDelimited(sample.slice(0, SAMPLE_RECORDS), delimiter).filter(
+    ({ cells }) => holdsPair(cells) && (delimiter !== ',' || !cells.slice(0, 2).some(isBroken)),
+  );
+};
+
+// "Metered: 1, 10, 100" is a list after a label; cut at the commas, it would lose its first value.
+const startsWithLabelledValue = ([first]) =>
+  isText(first) &&
+  (/[:=→>] ?\d/.test(first.text) ||
+    (/ \d/.test(first.text) && namesExposure(readHeading(first.text))));
+
+// Commas also mark decimals and thousands, so they part cells only if they do so on most rows, and
+// never where "0,5, 1,5" uses them both ways.
+const commasPartCells = lines => {
+  const numeric = lines.filter(({ text }) => /^[ ",]*\d/.test(text));
+  const usesBoth = ({ text }) =>
+    !text.includes('"') && /\d,\d/.test(text) && /, +[+x]?\d/.test(text);
+  const parted = rowsPartedBy(lines, ',')
+    .filter(({ cells }) => !startsWithLabelledValue(cells))
+    .filter(({ cells }) =>
+      cells.every((cell, index) => !isBroken(cell) || !isEntry(cells[index + 1])),
+    );
+  return !numeric.some(usesBoth) && parted.length * 2 > Math.min(numeric.length, SAMPLE_RECORDS);
+};
+
+export const isSeparatorLine = ({ text }) => SEPARATOR_LINE.test(text);
+
+// The character that parts the cells, or undefined for a table that is laid out by hand.
+export const findDelimiter = lines => {
+  const [best] = ['\t', '|', ';']
+    .map(delimiter => ({ delimiter, rows: rowsPartedBy(lines, delimiter).length }))
+    .sort((a, b) => b.rows - a.rows);
+  if (best.rows >= 2) {
+    return best.delimiter;
+  }
+  if (commasPartCells(lines)) {
+    return ',';
+  }
+  const declared = SEPARATOR_LINE.exec(lines[0].text)?.[1];
+  return declared ?? (best.rows === 1 ? best.delimiter : undefined);
+};

@@ -1,0 +1,358 @@
+import { parseTable } from '../../../src/redux/photography/reading/index.js';
+
+// The numbers are made up; only the layouts follow real sources.
+const USUAL = [
+  [1, 2],
+  [10, 50],
+  [100, 1200],
+];
+const SMALL = [
+  [0.5, 0.5],
+  [2, 3.5],
+  [8, 24],
+];
+const MINUTES = [
+  [60, 120],
+  [240, 720],
+];
+const THIRDS = [
+  [4, 4 * 2 ** (1 / 3)],
+  [16, 16 * 2 ** (2 / 3)],
+  [64, 64 * 2 ** (4 / 3)],
+];
+
+const pairsOf = rows => rows.map(({ metered, corrected }) => [metered, corrected]);
+const near = pairs => pairs.map(pair => pair.map(value => expect.closeTo(value, 9)));
+
+const expectRows = (text, pairs, language = 'en', answers = {}) => {
+  const result = parseTable(text, language, answers);
+  expect(result.rows ? pairsOf(result.rows) : result).toEqual(near(pairs));
+};
+
+test.each([
+  '\ufeffsep=;\r\n"Metered";"Corrected"\r\n"1";"2"\r\n"10";"50"\r\n"100";"1200"\r\n',
+  '"Metered\n(s)","Corrected\n(s)"\n1,2\n10,50\n100,"1,200"',
+  'My test,,\n,,\n,Metered,Corrected\n,1,2\n,10,50\n,100,1200\nTotal,111,1252',
+  'Film,Mine\nISO,400\n\nMetered,Corrected\n1,2\n10,50\n100,1200',
+  '1, 2\r10, 50\r100, 1200',
+  '1\t\t2\n10\t\t50\n100\t1200',
+  'Metered\tCorrected\n1\t\t2\n10\t\t50\n100\t\t1200',
+  '1\t2\n10 50\n100\t1200',
+  '1\t→\t2\n10\t→\t50\n100\t→\t1200',
+  '1"\t2"\n10"\t50"\n1\'40"\t20\'',
+  '0:01\t0:02\n0:10\t0:50\n1:40\t20:00',
+  '00:00:01,00:00:02\n00:00:10,00:00:50\n00:01:40,00:20:00',
+  '1;2\n10;50\n100;1.200',
+  '1;2\n10;50\n100;1 200',
+  '1 2\n10 50\n100 1 200',
+  '1 2\n10 50\n100 1\u202f200',
+  '1 2\n10 50\n100 1,200',
+  '- 1s: 2s\n- 10s: 50s\n- 100s: 20 min',
+  '• 1 s → 2 s\n• 10 s → 50 s\n• 1 min 40 s → 20 min',
+  '1. 1s = 2s\n2. 10s = 50s\n3. 100s = 1200s',
+  '1) 1 2\n2) 10 50\n3) 100 1200',
+  '> 1 => 2\n> 10 => 50\n> 100 => 1200',
+  '1 > 2\n10 > 50\n100 > 1200',
+  '1 - 2\n10 - 50\n100 - 1200',
+  '1s–2s\n10s–50s\n100s–20min',
+  '1 sec - 2 sec\n10 sec - 50 sec (pull 20%)\n100 sec - 20 min',
+  '1 ..... 2\n10 .... 50\n100 ... 1200',
+  '1s / 2s\n10s / 50s\n100s / 20m',
+  '1s=2s; 10s=50s; 100s=20m',
+  '1,2; 10,50; 100,1200',
+  '1 2, 10 50, 100 1200',
+  '1→2 10→50 100→1200',
+  'My times: 1s -> 2s, 10s -> 50s, 100s -> 20m.',
+  '(1, 2), (10, 50), (100, 1200)',
+  '[[1,2],[10,50],[100,1200]]',
+  '１→２，１０→５０，１００→１２００',
+  '1秒→2秒、10秒→50秒、100秒→20分',
+  '测光1秒，实际2秒\n测光10秒，实际50秒\n测光100秒，实际20分钟',
+  '1秒なら2秒\n10秒なら50秒\n100秒なら20分',
+  '1秒：2秒\n10秒：50秒\n100秒：20分鐘',
+  '一秒 两秒\n十秒 五十秒\n一百秒 二十分钟',
+  'For 1 second use 2 seconds\nFor 10 seconds use 50 seconds\nFor 100 seconds use 20 minutes',
+  'metered 1s, actual 2s\nmetered 10s, actual 50s\nmetered 100s, actual 20m',
+  '1 Sek. wird zu 2 Sek.\n10 Sek. wird zu 50 Sek.\n100 Sek. wird zu 20 Min.',
+  '1 s 2 s\n10 s 50 s\n1 min 40 s 20 min',
+  '1 s x 2 = 2 s\n10 s x 5 = 50 s\n100 s x 12 = 20 min',
+  '1 x 2\n10 x 5\n100 x 12',
+  '1s 2s (+1 stop)\n10s 50s (+2 stops)\n100s 20min (+3 stops)',
+  '1 2 good\n10 50\n100 1200 thin, pull 1 stop',
+  '4x5 test, 12 March 2024\nRoll 3 at 400, 20°C\n1 2\n10 50\n100 1200\nDeveloped 8 min, fixed 5 min',
+  '120 film at 400\n2024-03-12\n1 2\n10 50\n100 1200\n2 rolls tested',
+  '#\tMetered\tCorrected\n1\t1\t2\n2\t10\t50\n3\t100\t1200',
+  ',metered,corrected\n0,1,2\n1,10,50\n2,100,1200',
+  '1 1 2\n2 10 50\n3 100 1200',
+  'Test 1: 1s -> 2s\nTest 2: 10s -> 50s\nTest 3: 100s -> 20m',
+  'A\t1\t2\nB\t10\t50\nC\t100\t1200',
+  '2024-03-01,1,2\n2024-03-02,10,50\n2024-03-03,100,1200',
+  'Metered,Corrected,Notes\n1,2,\n10,50,"thin, 2 sheets"\n100,1200,5',
+  'Corrected\tMetered\n2\t1\n50\t10\n1200\t100',
+  'Korrigierte Zeit Gemessene Zeit\n2 1\n50 10\n1200 100',
+  '補正後\t補正前\n2\t1\n50\t10\n1200\t100',
+  'Metered\tCorrected\n1\t2\n10\t50\nMetered\tCorrected\n10\t50\n100\t1200',
+  'Temps mesuré;Facteur\n1;2\n10;5\n100;12',
+  'Zeit Verlängerungsfaktor\n1 2\n10 5\n100 12',
+  '测光时间\t倍数\n1\t2\n10\t5\n100\t12',
+  '1秒 2倍\n10秒 5倍\n100秒 12倍',
+  'Metered\tAdd (s)\n1\t1\n10\t40\n100\t1100',
+  '1s +1s\n10s +40s\n100s +1100s',
+  'Metered\tStops\tFactor\tCorrected\n1\t1\t2\t2\n10\t2.3\t5\t50\n100\t3.6\t12\t1200',
+  '1 2 2\n10 50 5\n100 1200 12',
+  'Metered,Corrected (s),Corrected (m:ss)\n1,2,0:02\n10,50,0:50\n100,1200,20:00',
+  'Indicated Aperture Adjusted time Development\n1 +1 stop 2 -10%\n10 +2 stops 50 -20%\n100 +3 stops 1200 -30%',
+  '1\t2\n10\t50\n100\t1200\n1000\tNot recommended',
+  '1\t2\n10\t50\n100\t1200\n1000\t—',
+  '1\t10\t100\n2\t50\t1200',
+  'Gemessen: 1 10 100\nKorrigiert: 2 50 1200',
+  'Metered 1s 10s 100s\nActual 2s 50s 20min',
+  'Metered: 1, 10, 100\nActual: 2, 50, 1200',
+  'Actual,2,50,1200\nMetered,1,10,100',
+  'Metered\t1\t10\nActual\t2\t50\n\nMetered\t100\t1000\nActual\t1200\tn/a',
+  '| Metered | 1 | 10 | 100 |\n|:-:|--|--|--|\n| **Actual** | **2** | 50 | 1200 |',
+  '+---+---+\n| 1 | 2 |\n+---+---+\n| 10 | 50 |\n| 100 | 1200 |\n+---+---+',
+  '[table][tr][td]1[/td][td]2[/td][/tr]\n[tr][td]10[/td][td]50[/td][/tr]\n[tr][td]100[/td][td]1200[/td][/tr][/table]',
+  'Metered\tCorrected\tMetered\tCorrected\n1\t2\t100\t1200\n10\t50\t\t',
+])('reads %j', text => expectRows(text, USUAL));
+
+test.each(
+  [
+    ['0,5 0,5\n2 3,5\n8 24', SMALL],
+    ['0,5, 0,5\n2, 3,5\n8, 24', SMALL],
+    ['"0,5","0,5"\n2,"3,5"\n8,24', SMALL],
+    ['½ ½\n2 3½\n8 24', SMALL],
+    ['1/2 none\n2 3 1/2\n8 24', SMALL],
+    ['1/2\t—\n2\t3.5\n8\t24', SMALL],
+    ['up to 1/2 s: no correction\n2 s: 3.5 s\n8 s: 24 s', SMALL],
+    ['1/1000 - 1/2 None\n2 3.5\n8 24', SMALL],
+    ['0,5 → 0,5, 2 → 3,5, 8 → 24', SMALL],
+    [
+      '0.5;0.5\n2;3.125\n8;24',
+      [
+        [0.5, 0.5],
+        [2, 3.125],
+        [8, 24],
+      ],
+      'de',
+    ],
+    ['Metered\tCorrected\n(min)\t(min)\n1\t2\n4\t12', MINUTES],
+    ['Metered time (s) Corrected time (min)\n60 2\n240 12', MINUTES],
+    ['Temps mesuré (min) Temps corrigé (min)\n1 2\n4 12', MINUTES],
+    ['測光（分）\t実際（分）\n1\t2\n4\t12', MINUTES],
+    ['metered_min,corrected_min\n1,2\n4,12', MINUTES],
+    ['Minutes metered,Corrected\n1,2\n4,12', MINUTES],
+    ['Metered (min)\t1\t4\nActual (min)\t2\t12', MINUTES],
+    ['Metered (h:mm)\tCorrected (h:mm)\n0:01\t0:02\n0:04\t0:12', MINUTES],
+    ['1 min 2 min\n4 min 12 min', MINUTES],
+    ['1M 2M\n4M 12M', MINUTES],
+    ['Time Factor\n1 min 2\n4 min 3', MINUTES],
+    ['Time Stops\n4 1/3\n16 2/3\n64 1 1/3', THIRDS],
+    ['4s +⅓\n16s +⅔\n64s +1⅓', THIRDS],
+    ['4 s 1/3 Blende\n16 s 2/3 Blende\n64 s 1 1/3 Blenden', THIRDS],
+    ['4\t5M\t+1/3\n16\t10M\t+2/3\n64\t15M\t+1 1/3', THIRDS],
+    ['露光時間\t補正量（絞り）\n4秒\t1/3\n16秒\t2/3\n64秒\t1 1/3', THIRDS],
+    [
+      'Time Stops Corrected\n4 1/3 5\n16 2/3 25',
+      [
+        [4, 5],
+        [16, 25],
+      ],
+    ],
+    [
+      '1 2 30 200\n2 5 60 600\n4 12',
+      [
+        [1, 2],
+        [2, 5],
+        [4, 12],
+        [30, 200],
+        [60, 600],
+      ],
+    ],
+    [
+      '1 2 x2\n2 5 x2.5\n3 9 x3',
+      [
+        [1, 2],
+        [2, 5],
+        [3, 9],
+      ],
+    ],
+    [
+      '1 +50%\n10 +100%',
+      [
+        [1, 1.5],
+        [10, 20],
+      ],
+    ],
+    [
+      'Exposure time (sec.)\t1/4000–1\t4\t16\t64\t128\nColor compensating filter\tNone\t5M\t7.5M\t10M\tNot recommended\nExposure corrections*\tNone\t+1/3 stop\t+2/3 stop\t+1 1/3 stops\tNot recommended',
+      [[1, 1], ...THIRDS],
+    ],
+    [
+      'Exposure (seconds) 1/1000–1/2 1 10 100\nLengthening of exposure 1x 2x 5x 12x\nCorrection of aperture number 0 -1 -2.5 -3.5',
+      [[0.5, 0.5], ...USUAL],
+    ],
+    [
+      'If Indicated Exposure Time Is (Seconds)\tUse This Lens-Aperture Adjustment\tOR\tThis Adjusted Exposure Time (Seconds)\tAND Use This Development Adjustment\n1/10,000\t+1/2 stop\t\tChange Aperture\t+15%\n1/10\tNone\t\tNone\tNone\n1\t+1 stop\t\t2\t–10%\n10\t+2 stops\t\t50\t–20%\n100\t+3 stops\t\t1200\t–30%',
+      [[0.1, 0.1], ...USUAL],
+    ],
+    [
+      '1/10,000 +1/2 stop Change Aperture +15%\n1/10 None None None\n1 +1 stop 2 –10%\n10 +2 stops 50 –20%\n100 +3 stops 1200 –30%',
+      [[0.1, 0.1], ...USUAL],
+    ],
+  ].map(([text, pairs, language = 'en']) => [text, pairs, language]),
+)('reads %j', (text, pairs, language) => expectRows(text, pairs, language));
+
+test.each([
+  ['', { error: 'empty' }],
+  ['Metered\tCorrected', { error: 'tooFewRows' }],
+  [
+    '10m\t20m\n30m\t1m 14m',
+    { error: 'badCell', line: 2, cell: '1m 14m', cause: { error: 'unitOrder' } },
+  ],
+  ['1 2\n10 5O\n100 1200', { error: 'badCell', line: 2, cell: '5O' }],
+  ['l0 50\n20 120\n100 1200', { error: 'badCell', line: 1, cell: 'l0' }],
+  ['1\t2\nlots\t50\n100\t1200', { error: 'badCell', line: 2, cell: 'lots' }],
+  ['1\t2\n10\t50\n100\tlong', { error: 'badCell', line: 3, cell: 'long' }],
+  ['1 → 2 minuets\n10 → 50 min', { error: 'badCell', line: 1, cause: { word: 'minuets' } }],
+  ['Metered;Corrected\n02. Jan;1\n10;50\n100;1200', { error: 'badCell', line: 2 }],
+  ['1\t2\n10\t50\n100\t', { error: 'missingCell', line: 3, cell: '100' }],
+  ['1\t2\n10\t50\n\t1200', { error: 'missingCell', line: 3, cell: '1200' }],
+  ['1 2\n10\n100 1200', { error: 'missingCell', line: 2 }],
+  ['Metered 1 10 100\nActual 2 50', { error: 'missingCell' }],
+  ['1,2\n10,50\n100,1,200', { error: 'unclearLine', line: 3 }],
+  ['Metered,Corrected\n1,5,2,5\n2,5,4,5', { error: 'unclearLine', line: 2 }],
+  ['10m -> 20m\n30m -> 40m 14m', { error: 'unclearLine', line: 2 }],
+  ['1 2\nmaybe 10 50\n100 1200', { error: 'unclearLine', line: 2 }],
+  ['1s -> 2s\n10s -> 50s\nmaybe 100s -> 20m', { error: 'unclearLine', line: 3 }],
+  ['1 2\n10 50\nMinutes\n20 200', { error: 'unclearLine', line: 3 }],
+  [
+    'Metered (s),Actual (s)\n1,2\nMetered (min),Actual (min)\n2,9',
+    { error: 'unclearLine', line: 3 },
+  ],
+  ['1 - 4 s x2\n5 - 49 s x5', { error: 'band', line: 1 }],
+  ['1 to 4 s: double\n5 to 49 s: x5\n50 to 99 s: x8', { error: 'band' }],
+  ['1\t2\n>10\t50', { error: 'band', line: 2 }],
+  ['10 20\n10 25\n20 60', { error: 'duplicateReading', line: 2, meteredSec: 10 }],
+  ['40 41\n80 77.4', { error: 'correctedShorter', line: 2, cell: '77.4' }],
+  ['40 41.000\n80 77.400', { error: 'correctedShorter', line: 2 }],
+  ['1 2\n10 50\n20 45', { error: 'correctedNotRising', line: 3, cell: '45' }],
+  ['1 -1 stop\n10 -2 stops', { error: 'badCell', cause: { error: 'negative' } }],
+])('refuses %j', (text, fault) => expect(parseTable(text, 'en')).toMatchObject(fault));
+
+test.each([
+  [
+    '1\t1.500\n2\t3.250',
+    'decimalMark',
+    {
+      '.': [
+        [1, 1.5],
+        [2, 3.25],
+      ],
+      ',': [
+        [1, 1500],
+        [2, 3250],
+      ],
+    },
+  ],
+  [
+    '1 1\n10 2\n100 3',
+    'values',
+    {
+      factors: [
+        [1, 1],
+        [10, 20],
+        [100, 300],
+      ],
+      stops: [
+        [1, 2],
+        [10, 40],
+        [100, 800],
+      ],
+      swapped: [
+        [1, 1],
+        [2, 10],
+        [3, 100],
+      ],
+    },
+  ],
+  ['2 1\n50 10\n1200 100', 'values', { swapped: USUAL }],
+  [
+    'My factors\n1 2\n2 3',
+    'values',
+    {
+      times: [
+        [1, 2],
+        [2, 3],
+      ],
+      factors: [
+        [1, 2],
+        [2, 6],
+      ],
+    },
+  ],
+  [
+    'Times in minutes\n1 2\n4 12',
+    'unit',
+    {
+      seconds: [
+        [1, 2],
+        [4, 12],
+      ],
+      minutes: MINUTES,
+    },
+  ],
+  [
+    'Metered,Film A,Film B\n1,2,3\n10,50,40\n100,1200,',
+    'column',
+    {
+      1: USUAL,
+      2: [
+        [1, 3],
+        [10, 40],
+      ],
+    },
+  ],
+])('asks about %j', (text, name, readings) => {
+  const { question } = parseTable(text, 'en');
+  expect(question.name).toBe(name);
+  expect(question.options.map(({ value }) => String(value))).toEqual(Object.keys(readings));
+  question.options.forEach(({ value, rows }) => {
+    expect(pairsOf(rows)).toEqual(readings[value]);
+    expectRows(text, readings[value], 'en', { [name]: value });
+  });
+});
+
+test('stops given to the aperture shorten the metered time', () => {
+  expectRows(
+    '4 +1\n32 +2',
+    [
+      [2, 4],
+      [8, 32],
+    ],
+    'en',
+    { stopsFor: 'aperture' },
+  );
+});
+
+test('says how the table was read and what was left out', () => {
+  const text =
+    'My test\n\nMetered,Corrected,Notes\n10,50,thin\n1,2\n1,2\n100,not recommended\nThe end';
+  expect(parseTable(text, 'en')).toMatchObject({
+    reading: { layout: 'rows', values: 'times', sorted: true, notRecommendedFromSec: 100 },
+    skipped: [
+      { line: 1, text: 'My test' },
+      { line: 6, text: '1,2' },
+      { line: 7, text: '100,not recommended' },
+      { line: 8, text: 'The end' },
+    ],
+    ignoredColumns: [{ index: 2, label: 'Notes' }],
+  });
+});
+
+test('takes 200 rows and 100 KB, and no more', () => {
+  const rows = count => Array.from({ length: count }, (_, n) => `${n + 1} ${2 * n + 2}`).join('\n');
+  expect(parseTable(rows(200), 'en').rows).toHaveLength(200);
+  expect(parseTable(rows(201), 'en')).toEqual({ error: 'tooManyRows', max: 200 });
+  expect(parseTable('秒'.repeat(35000), 'en')).toEqual({ error: 'tooLarge', maxKb: 100 });
+});
