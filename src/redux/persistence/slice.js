@@ -1,15 +1,34 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+export const isSameProblem = (a, b) => a.code === b.code && a.collection === b.collection;
+
+/** Replaces whole slices with what storage holds. The root reducer handles it. */
+export const slicesRestored = createAction('persistence/slicesRestored');
 
 const slice = createSlice({
   name: 'persistence',
-  initialState: { loaded: false, historyLoaded: false, problems: [] },
+  initialState: { loaded: false, historyLoaded: false, isHistoryWanted: false, problems: [] },
   reducers: {
     persistenceChanged: (status, { payload }) => ({ ...status, ...payload }),
+    historyWanted(status) {
+      status.isHistoryWanted = true;
+    },
+    problemFound(status, { payload: problem }) {
+      status.problems.push(problem);
+    },
+    dismissProblem(status, { payload: problem }) {
+      status.problems = status.problems.filter(other => !isSameProblem(other, problem));
+    },
   },
 });
 
 export const persistenceReducer = slice.reducer;
-export const { persistenceChanged } = slice.actions;
+export const { persistenceChanged, historyWanted, problemFound, dismissProblem } = slice.actions;
+
+export const retryStorage =
+  () =>
+  (_dispatch, _getState, { services }) =>
+    services.persistence.retry();
 
 export const selectLoaded = state => state.persistence.loaded;
 export const selectHistoryLoaded = state => state.persistence.historyLoaded;

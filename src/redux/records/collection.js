@@ -9,13 +9,19 @@ export const touched = (record, now) => ({
   updatedAt: Math.max(now, (record.updatedAt ?? 0) + 1),
 });
 
-/** Records from storage or a backup, by slice name. For each id the newer `updatedAt` wins. */
+export const hasEnded = record => record.state === 'finished' || record.state === 'stopped';
+
+/** Of two versions of a record the newer wins, but an ended exposure never runs again. */
+export const outranks = (record, other) =>
+  hasEnded(record) === hasEnded(other) ? record.updatedAt > other.updatedAt : hasEnded(record);
+
+/** Many records at once, by slice name. For each id the version that outranks the other stays. */
 export const recordsMerged = createAction('records/merged');
 
 export function mergeRecords(records, incoming) {
   const byId = new Map(records.map(record => [record.id, record]));
   for (const record of incoming) {
-    if (record.updatedAt > (byId.get(record.id)?.updatedAt ?? -1)) byId.set(record.id, record);
+    if (!byId.has(record.id) || outranks(record, byId.get(record.id))) byId.set(record.id, record);
   }
   return [...byId.values()];
 }

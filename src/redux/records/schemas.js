@@ -168,6 +168,11 @@ export const openExposureSchema = v.variant('state', [
   exposureOf(['running'], { startedAt: instant, endAt: instant, endedAt: v.null() }),
 ]);
 
+export const exposureSchema = v.variant('state', [endedExposureSchema, openExposureSchema]);
+
+/** A bracket's first unshot frame as it is stored, under the bracket's id. */
+export const queuedFrameSchema = v.object({ ...record, frame: shotSchema });
+
 export const settingsSchema = v.object({
   updatedAt: instant,
   language: v.picklist(['system', ...LANGUAGES]),

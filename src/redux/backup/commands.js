@@ -1,0 +1,68 @@
+import * as v from 'valibot';
+import { LISTS } from '../persistence/collections';
+import { utf8Length } from '../persistence/json';
+import { settingsSchema } from '../records/schemas';
+import { DEFAULT_SETTINGS } from '../settings/slice';
+import { selectRunningExposure } from '../timer/slice';
+import { checkRecord, MAX_BACKUP_BYTES, MAX_BACKUP_MB, readBackup, writeBackup } from './format';
+import { planImport } from './merge';
+
+function fileName(now) {
+  const localTime = new Date(now - new Date(now).getTimezoneOffset() * 60 * 1000);
+  return `film-exposure-backup-${localTime.toISOString().slice(0, 10)}.json`;
+}
+
+/** One invalid record would make the whole file useless, so only valid ones go in. */
+function exportable(state) {
+  const running = selectRunningExposure(state);
+  const all = { ...state, exposures: running ? [...state.exposures, running] : state.exposures };
+  const settings = v.is(settingsSchema, state.settings) ? state.settings : DEFAULT_SETTINGS;
+  const contents = { settings };
+  for (const list of LISTS) {
+    contents[list] = all[list].map(record => checkRecord(list, record).record).filter(Boolean);
+  }
+  const isWhole =
+    settings === state.settings && LISTS.every(list => contents[list].length === all[list].length);
+  return { contents, isWhole };
+}
+
+/** Resolves to `{}`, `{cancelled}` or `{error}`. With the error 'incomplete' a file was made. */
+export const exportBackup =
+  () =>
+  async (_dispatch, getState, { clock, files, services }) => {
+    try {
+      const gaps = await services.persistence.readEverything();
+      const { contents, isWhole } = exportable(getState());
+      const text = writeBackup(contents, clock.now());
+      if (utf8Length(text) > MAX_BACKUP_BYTES) {
+        return { error: 'exportTooLarge', limitMb: MAX_BACKUP_MB };
+      }
+      const { cancelled } = await files.shareText(fileName(clock.now()), text);
+      if (cancelled) return { cancelled };
+      return isWhole && !gaps.length ? {} : { error: 'incomplete' };
+    } catch {
+      return { error: 'exportFailed' };
+    }
+  };
+
+/** Resolves to `{added, updated}`, `{cancelled}` or `{error}`. After an error nothing has changed. */
+export const importBackup =
+  () =>
+  async (_dispatch, _getState, { clock, files, services }) => {
+    // A browser opens its file dialog only straight after a tap, so nothing is awaited before it.
+    const file = await files.pickText(MAX_BACKUP_BYTES).catch(() => null);
+    if (!file) return { error: 'unreadableFile' };
+    if (file.cancelled) return { cancelled: true };
+    if (file.tooLarge) return { error: 'tooLarge', limitMb: MAX_BACKUP_MB };
+    try {
+      const { contents, ...fault } = readBackup(file.text);
+      if (!contents) return fault;
+      await services.persistence.readEverything();
+      const { added, updated } = await services.persistence.saveTogether(state =>
+        planImport(state, contents, clock.now()),
+      );
+      return { added, updated };
+    } catch {
+      return { error: 'importFailed' };
+    }
+  };
