@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FilmExposure</string>
+    <string name="app_name">Film Exposure</string>
 </resources>

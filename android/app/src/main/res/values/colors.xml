@@ -1,0 +1,3 @@
+<resources>
+    <color name="paper">#141416</color>
+</resources>
