@@ -135,7 +135,7 @@ test.each(
     ['range', '5-10', '5 to 10 s', '1〜4秒', '1/1000–1/2'],
     ['badNumber', '1.2.3', '1/0', '1,20,0', '1 1/125', '1 3/2'],
     ['badClock', '1:75', '1:5', '1:125'],
-    ['unknownWord', '12abc', '10²', '2 stops', '1e3', '8:30 pm'],
+    ['unknownWord', '12abc', '2 stops', '1e3', '8:30 pm'],
     ['unitOrder', '1m 14m', '1"30\'', '30 s 1 min'],
     ['partTooLarge', '2m90', '1 h 60 min'],
     [
@@ -143,6 +143,7 @@ test.each(
       'B',
       'min',
       '1 30',
+      '10²',
       '2s5',
       '1.5h30',
       '2 min 1/2',

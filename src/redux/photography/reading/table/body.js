@@ -1,5 +1,14 @@
 // Sorts the records of a table that runs downwards into header, rows and notes.
-import { holdsPair, isBroken, isEntry, isFilled, isText, isValue, unclearLine } from './cells.js';
+import {
+  holdsPair,
+  isBroken,
+  isEntry,
+  isFilled,
+  isText,
+  isValue,
+  roughSeconds,
+  unclearLine,
+} from './cells.js';
 import { namesExposure, readHeading } from './headings.js';
 
 const SUMMARY =
@@ -29,13 +38,15 @@ const isHeader = record =>
   filled(record).length >= 2 &&
   headingsOf(record).some(namesExposure);
 
+const endsInUnit = ({ text }) => /^\S+ \S+$/.test(text) && Boolean(readHeading(text).units);
+
 // Something that was meant as a row, and has to be read or refused.
 const isFaultyRow = (record, { firstColumn, isAmidRows, touchesRows }) => {
   const cells = record.isFree ? record.cells : record.cells.slice(firstColumn);
   const [first, second] = cells;
   const isNumber = cell => isValue(cell) || isBroken(cell);
   if (isValue(first)) {
-    const isProse = record.isFree && isText(second);
+    const isProse = record.isFree && isText(second) && !endsInUnit(second);
     return isAmidRows || isBroken(second) || (!isProse && touchesRows);
   }
   if (isBroken(first)) {
@@ -57,8 +68,18 @@ const changesMeaning = (record, header) => {
   return !/\d/.test(record.raw) && headingsOf(record).some(({ units }) => units?.bareUnit > 1);
 };
 
+// A title after which the readings start again begins another film's table.
+const startsAnotherTable = (records, index) => {
+  const [before, after] = [records[index - 1], records[index + 1]].map(
+    record => isRowShaped(record) && roughSeconds(record.cells[firstValueAt(record)]),
+  );
+  return Boolean(after) && after < before && !isHeader(records[index]);
+};
+
 const isUnitsOnly = record =>
-  headingsOf(record).every(({ role, units }) => role === 'time' && units);
+  headingsOf(record).every(
+    ({ label, role, units }) => (role === 'time' && units) || /^[([]|^-$/.test(label),
+  );
 
 // The header is the nearest line of labels above the rows, with a line of units under it if any.
 const findHeaderRecords = above => {
@@ -140,7 +161,10 @@ export const findBody = records => {
       body.push(record);
     } else if (
       (record.hasArrow && index > headerAt) ||
-      (isAmidRows && (isRowShaped(record) || (index > top && changesMeaning(record, headers[0]))))
+      (isAmidRows &&
+        (isRowShaped(record) ||
+          (index > top &&
+            (changesMeaning(record, headers[0]) || startsAnotherTable(records, index)))))
     ) {
       return unclearLine(record);
     } else if (!headers.includes(record)) {

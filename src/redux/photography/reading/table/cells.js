@@ -1,7 +1,10 @@
+import { MAX_ROWS } from '../../tableRules.js';
 import { readDuration } from '../duration.js';
 import { MAX_INPUT_LENGTH } from '../entry.js';
 import { parseFactor, parseStops } from '../number.js';
 import { unitOf } from '../timeUnits.js';
+
+export const MAX_CELLS_IN_LINE = MAX_ROWS * 3;
 
 const NO_CORRECTION =
   'none(?: needed| required)?|nil|same|unchanged|as metered|not (?:needed|required|necessary)|' +
@@ -24,14 +27,14 @@ const MARKS = [
 ].map(([kind, words]) => [kind, new RegExp(`^(?:${words})\\.?$`, 'i')]);
 
 const UP_TO =
-  /^(?:<=?|≤|≦|~|up to|under|below|bis(?: zu)?|unter|jusqu'à|moins de) ?| ?(?:or less|以下|以[内內]|まで)$/i;
+  /^(?:<=?|≤|≦|~|(?:up to|under|below|bis(?: zu)?|unter|jusqu'à|moins de) ) ?| ?(?:or less|以下|以[内內]|まで)$/i;
 const FROM =
-  /^(?:>=?|≥|≧|over|above|über|ab|plus de) ?| ?(?:\+|~|or more|and (?:up|over|longer)|以上)$/i;
+  /^(?:>=?|≥|≧|(?:over|above|über|ab|plus de) ) ?| ?(?:\+|~|or more|and (?:up|over|longer)|以上)$/i;
 const BETWEEN = / ?(?:[-~至到]|から) ?| (?:to|bis|à) /i;
 const PERCENT = /^[+-]? ?\d[\d.,]* ?%$/;
 const NEGATIVE = /^- ?\d/;
 const DATE = /^\d{4}[-/.年]\d\d?[-/.月]\d|^\d\d?([-/.])\d\d?\1(?:\d\d){1,2}$/;
-const NUMBER_LIKE = /^[^a-z\u00c0-\uffff]{0,3}\d|^[lIoO]+[\d.,]+(?: ?[smh][a-z]{0,2})?$/;
+const NUMBER_LIKE = /^[^a-zA-Z\u00c0-\uffff]{0,3}\d|^[lIoO]+[\d.,]+(?: ?[smh][a-z]{0,2})?$/;
 
 const timeIn = text => readDuration(text, { decimalMark: '.' });
 
@@ -114,6 +117,12 @@ export const describeCell = (written, line) => {
 
 // Good enough to compare cells before the table's units and decimal mark are known.
 export const roughSeconds = cell => timeIn(cell.upTo ?? cell.value).seconds;
+
+export const runsOneWay = cells => {
+  const seconds = cells.map(roughSeconds);
+  const steps = seconds.slice(1).map((value, index) => Math.sign(value - seconds[index]));
+  return steps.every(step => step !== 0 && step === steps[0]);
+};
 
 export const blankCell = line => describeCell('', line);
 

@@ -8,6 +8,7 @@ import {
   isTimeLike,
   isValue,
   roughSeconds,
+  runsOneWay,
   unclearLine,
 } from './cells.js';
 import { readHeading } from './headings.js';
@@ -157,6 +158,18 @@ const findOverfullRow = ({ body }, columns) => {
   );
 };
 
+// In "1,5,2" and "2,5,4" the 5s are no series of their own: they are decimals without quotes.
+const hidesDecimalCommas = ({ body }, columns) => {
+  const whole = columns.filter(({ cells }) => cells.every(({ value }) => /^\d+$/.test(value)));
+  return (
+    body[0].isCommaParted &&
+    columns.every(({ label }) => !label) &&
+    whole.length > 2 &&
+    !restatesCorrection(whole) &&
+    whole.some(({ cells }) => !runsOneWay(cells))
+  );
+};
+
 // {body, columns, metered, candidates}, or a fault.
 export const chooseColumns = table => {
   const columns = columnsOf(table);
@@ -166,8 +179,8 @@ export const chooseColumns = table => {
     return chooseColumns(stackBlocks(table, numeric, width));
   }
   const overfull = findOverfullRow(table, columns.slice(numeric[0]?.index));
-  if (overfull) {
-    return unclearLine(overfull);
+  if (overfull || hidesDecimalCommas(table, numeric)) {
+    return unclearLine(overfull ?? table.body[0]);
   }
   const exposures = numeric.filter(({ role }) => role !== 'other');
   const usable =

@@ -26,7 +26,9 @@ export const splitDelimited = (lines, delimiter) => {
     const { line } = spanned[0];
     next += spanned.length;
     const raw = spanned.map(source => source.raw).join(' ');
-    return { line, raw, cells: fields.map(field => describeCell(field, line)) };
+    // Spreadsheets pad rows with empty cells, sometimes thousands of them.
+    const width = fields.map(Boolean).lastIndexOf(true) + 2;
+    return { line, raw, cells: fields.slice(0, width).map(field => describeCell(field, line)) };
   });
 };
 

@@ -7,6 +7,7 @@ import {
   isText,
   isTimeLike,
   isValue,
+  MAX_CELLS_IN_LINE,
   roughSeconds,
 } from './cells.js';
 import { namesExposure, readHeading, splitHeadings } from './headings.js';
@@ -123,7 +124,12 @@ const spaceListCommas = text =>
     : text.replace(/([→=>] ?[\d.]+),(?=[\d./]+ ?(?:[→=]|->) ?\d)/g, '$1, ');
 
 const readLine = ({ line, raw, text }, joining) => {
-  const groups = splitIntoPairs(keepMisspeltUnits(tokenize(spaceListCommas(text), line, joining)));
+  const cells = tokenize(spaceListCommas(text), line, joining);
+  // Left whole, so that the table is refused for its size.
+  if (cells.length > MAX_CELLS_IN_LINE) {
+    return [{ line, raw, cells }];
+  }
+  const groups = splitIntoPairs(keepMisspeltUnits(cells));
   return groups.map(group => ({
     line,
     raw: groups.length > 1 ? group.map(cell => cell.text).join(' ') : raw,

@@ -14,10 +14,10 @@ const STOPS =
 
 // The first that matches decides, so "adjusted development time" is not a corrected time.
 const ROLES = [
-  ['other', /develop|\bdev\b|entwickl|développ|révélat|現像|[显顯]影|[冲沖]洗/],
+  ['other', /develop|\bdev\b|entwickl|développ|révélat|現像|[显顯]影|[冲沖]洗|[([]%|in %|percent/],
   [
     'added',
-    /^(?:add|added|additional|extra)\b(?!.*(?:stop|ev))|to add|zusätzlich|supplémentaire|追加時間|增加(?:时间|時間)/,
+    /^(?:add|added|additional|extra|difference|differenz|zuschlag|zugabe)\b(?!.*(?:stop|ev))|to add|zusätzlich|supplémentaire|追加時間|增加(?:时间|時間)/,
   ],
   ['metered', METERED, TIME],
   ['corrected', CORRECTED, /time|zeit\b|temps|时间|時間/],
@@ -88,7 +88,7 @@ const startsNewHeading = (current, word) => {
 
 // "Metered time (s) Corrected time (min)": with single spaces only the words show where one ends.
 export const splitHeadings = text => {
-  const parted = text.trim().split(/ {2}|[,;|\t]|[-=]+>|[→⇒=]| (?:[-/]|vs\.?) /);
+  const parted = text.trim().split(/ {2}|[,;|\t]|[-=]{1,3}>|[→⇒=]| (?:[-/]|vs\.?) /);
   if (parted.length > 1 || text.length > 2 * MAX_HEADING_LENGTH) {
     return parted.filter(part => part.trim());
   }

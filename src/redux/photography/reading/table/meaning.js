@@ -53,6 +53,16 @@ const settleUnit = (context, pair, values) => {
     ...timed.map(({ units }) => units?.bareUnit),
     ...(hasOwnUnits ? [] : context.hints.units),
   ];
+  // In "1 → 2 min" the unit may be meant for both.
+  if (
+    pair.corrected.cells.every(
+      (other, row) =>
+        roughSeconds(other) >= MINUTE * roughSeconds(pair.metered.cells[row]) &&
+        other.kind === 'time',
+    )
+  ) {
+    mentioned.push(MINUTE);
+  }
   const units = [SECOND, MINUTE, HOUR].filter(
     unit => unit === SECOND || (cell && mentioned.includes(unit)),
   );

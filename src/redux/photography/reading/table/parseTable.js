@@ -1,7 +1,7 @@
 import { MAX_ROWS, MIN_ROWS } from '../../tableRules.js';
 import { decimalMarkOf } from '../quantity.js';
 import { findBody } from './body.js';
-import { isFilled } from './cells.js';
+import { isFilled, MAX_CELLS_IN_LINE } from './cells.js';
 import { chooseColumns } from './columns.js';
 import { hintsIn } from './headings.js';
 import { settleMeaning } from './meaning.js';
@@ -27,7 +27,9 @@ const sizeFault = text => {
   if (!text.trim()) {
     return { error: 'empty' };
   }
-  return text.split(/[\d０-９¼-¾⅐-⅞]+/).length > MAX_NUMBERS ? TOO_MANY_ROWS : null;
+  return text.split(/[\d０-９¼-¾⅐-⅞零一二两兩三四五六七八九十百半]+/).length > MAX_NUMBERS
+    ? TOO_MANY_ROWS
+    : null;
 };
 
 const rowCountFault = ({ body }) => {
@@ -65,6 +67,9 @@ export const parseTable = (pasted, language, answers = {}) => {
     return refusal;
   }
   const records = splitRecords(text);
+  if (records.some(({ cells }) => cells.length > MAX_CELLS_IN_LINE)) {
+    return TOO_MANY_ROWS;
+  }
   const sideways = findSidewaysBody(records);
   const table = sideways ?? findBody(records);
   const chosen = table.error ? table : (rowCountFault(table) ?? chooseColumns(table));

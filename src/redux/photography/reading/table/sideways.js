@@ -5,7 +5,7 @@ import {
   isFilled,
   isText,
   isTimeLike,
-  roughSeconds,
+  runsOneWay,
   unclearLine,
 } from './cells.js';
 import { namesExposure, readHeading } from './headings.js';
@@ -22,17 +22,12 @@ const labelOf = record =>
 const roleOf = record => readHeading(labelOf(record)).role;
 const entriesOf = ({ cells }) => cells.filter(isEntry);
 
-const runsOneWay = cells => {
-  const seconds = cells.map(roughSeconds);
-  const steps = seconds.slice(1).map((value, index) => Math.sign(value - seconds[index]));
-  return steps.every(step => step !== 0 && step === steps[0]);
-};
-
+// "Reading A" and "Reading B" label rows; a sideways table's labels name different things.
 const isLabelledSideways = series => {
   const roles = series.map(roleOf);
   return (
     roles.some(role => role === 'metered' || role === 'time') &&
-    new Set(series.map(labelOf)).size > 1 &&
+    new Set(roles).size > 1 &&
     series.filter(labelOf).length >= 2
   );
 };

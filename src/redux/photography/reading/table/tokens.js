@@ -1,9 +1,12 @@
 // Finds the values in a line that has no delimiter: "15s 1m 35s" is two times.
-import { describeCell, isEntry, isValue } from './cells.js';
+import { describeCell, isEntry, isValue, MAX_CELLS_IN_LINE } from './cells.js';
 
 const ARROW = /-{1,3}>|={1,2}>|[=→⇒⟶⟹➔➜➝➞➡⇨↦►▶≙]|\.{3,9}|…/g;
 const CJK_FILLER =
   /(?:[测測]光|[实實実][际際]に?[はの]?|(?:[补補][偿償正]|[修校]正)[前后後]|曝光|露[光出]計?|計測|指示)(?:时间|時間|[値值])?|の場合は?|のときは?|なら|需要(?![补補修校])|对应|對應|[则則为為は]/g;
+const ADD =
+  /(?:\b(?:add|plus|extra|open(?: up)?|ajouter|ouvrir de|zusätzlich)|增加|追加|加) ?\+?(?=\d)/gi;
+const MULTIPLY = /(?:\b(?:multiply by|multiplier par|mal|fois)|乘以?) ?(?=\d)/gi;
 const MAX_WORDS_IN_VALUE = 8;
 const FORGIVEN_WORDS = 2;
 const SEPARATORS = { '→': 'arrow', ';': 'list', '¦': 'gap', '-': 'dash', '~': 'dash' };
@@ -13,7 +16,7 @@ const FILLER = new RegExp(
   '^(?:(?:if|for|at|when|then|is|are|the|of|it|i|you|use|give|gives|needs?|becomes?|equals?|requires?|' +
     'means|expose|exposure|times?|meter|metered|reads?|reading|says|indicated|measured|actual|corrected|' +
     'adjusted|about|approx\\.?|or|and|bei|für|aus|wird|werden|zu|ergibt|ergeben|gemessene?|korrigiert|' +
-    'belichten|ca\\.?|pour|mesurée?s?|corrigée?s?|donne(?:nt)?|devient|deviennent|poser|exposer|' +
+    'belichten|zeit|tatsächliche?|korrigierte|temps|indiquée?s?|réel(?:le)?s?|ca\\.?|pour|mesurée?s?|corrigée?s?|donne(?:nt)?|devient|deviennent|poser|exposer|' +
     `${CJK_FILLER.source})(?: |$))+$`,
   'i',
 );
@@ -27,6 +30,8 @@ const spaceSeparators = (text, { keepsGaps }) =>
     .replace(/[)\]] ?, ?[([]/g, ';')
     .replace(ARROW, ' → ')
     .replace(/(\d[^\d>]{0,10} ?)>(?= ?\d)/g, '$1 → ')
+    .replace(ADD, ' +')
+    .replace(MULTIPLY, ' x')
     .replace(CJK_FILLER, ' $& ')
     .replace(/[;、。]|,(?= |$)|([^\d ]),/g, '$1 ; ')
     .replace(/:(?= |$)|([^\d ]):|[\t|]/g, '$1 ¦ ')
@@ -99,7 +104,7 @@ export const tokenize = (text, line, joining = 'usual') => {
   const words = wordsOf(text);
   const cells = [];
   let after = null;
-  for (let index = 0; index < words.length;) {
+  for (let index = 0; index < words.length && cells.length <= MAX_CELLS_IN_LINE;) {
     const word = words[index];
     const last = cells[cells.length - 1];
     const isBetweenNumbers = isValue(last) && !after && /^[+x]?\d/.test(words[index + 1] ?? '');
