@@ -6,10 +6,15 @@ const NAME = 'film-exposure-calculator';
 const database = createStore(NAME, 'pages');
 const listeners = new Set();
 let otherTabs = null;
+let hasAskedToPersist = false;
 
 async function announced(key, write) {
   await write;
   otherTabs?.postMessage(key);
+  if (hasAskedToPersist) return;
+  hasAskedToPersist = true;
+  // Otherwise the browser may clear the site's data when it runs short of space.
+  navigator.storage?.persist?.().catch(() => {});
 }
 
 export const storage = {

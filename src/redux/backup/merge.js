@@ -1,4 +1,4 @@
-import { LISTS, settingsRecord } from '../persistence/collections';
+import { LISTS, settingRecords } from '../persistence/collections';
 import { hasEnded, mergeRecords, outranks, touched } from '../records/collection';
 
 const localRecords = (state, list) =>
@@ -70,7 +70,7 @@ export function planImport(state, contents, now) {
     records: {
       ...records,
       ...placeExposures(records.exposures, state.timer.exposure, now),
-      settings: settings ? [settingsRecord(settings)] : [],
+      settings: settings ? settingRecords(settings) : [],
     },
     added: added.length,
     updated,

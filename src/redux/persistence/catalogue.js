@@ -6,12 +6,23 @@ const idSpaceOf = collection => (collection === 'timer' ? 'exposures' : collecti
 
 export const isLocked = page => page.status === 'unreadable' || page.status === 'newerVersion';
 
+const unreadPage = name => ({
+  ...name,
+  // 'unread', 'stale' (changed since it was read), 'read', 'unreadable' or 'newerVersion'.
+  status: 'unread',
+  records: new Map(),
+  // Whether its key is known to exist.
+  isStored: false,
+  // Whether the stored text is corrupt, or uncertain after a failed write.
+  needsRewrite: false,
+  // The text as read, if it was corrupt, and the text of which a copy has been set aside.
+  corruptText: null,
+  setAsideText: null,
+});
+
 /**
  * What storage is known to hold. A record is written to its new page before it leaves the old
  * one, so several pages may hold a version of it; the catalogue says which of them counts.
- *
- * A page's status is 'unread', 'stale' (changed since it was read), 'read', 'unreadable' or
- * 'newerVersion'.
  */
 export function createCatalogue() {
   const pages = new Map();
@@ -63,10 +74,9 @@ export function createCatalogue() {
     recordOf: (collection, id) => homeOf(collection, id)?.records.get(id) ?? null,
     duplicatedIds: collection => [...duplicatedIds[collection]],
 
+    /** The page of that name, added as unread if it is new. */
     page(name) {
-      if (!pages.has(name.key)) {
-        pages.set(name.key, { ...name, status: 'unread', records: new Map() });
-      }
+      if (!pages.has(name.key)) pages.set(name.key, unreadPage(name));
       return pages.get(name.key);
     },
 

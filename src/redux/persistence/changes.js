@@ -1,5 +1,6 @@
 import { touched } from '../records/collection';
-import { byCollection, LISTS, SETTINGS_ID, settingsRecord } from './collections';
+import { DEFAULT_SETTINGS } from '../settings/slice';
+import { byCollection, LISTS, settingRecords } from './collections';
 
 /** By id, the records that are new or changed, and null for those that are gone. */
 function listChanges(before, after) {
@@ -23,7 +24,7 @@ export function createChanges(store, catalogue, clock) {
   let seen = {
     ...Object.fromEntries(LISTS.map(list => [list, []])),
     timer: { exposure: null, queue: null },
-    settings: null,
+    settings: DEFAULT_SETTINGS,
   };
 
   function collectTimer({ exposure, queue }, historyChanges) {
@@ -36,8 +37,8 @@ export function createChanges(store, catalogue, clock) {
       if (before.queue) unsaved.timer.set(before.queue.bracketId, null);
       if (queue) {
         const id = queue.bracketId;
-        const stored = catalogue.recordOf('timer', id);
-        unsaved.timer.set(id, touched({ ...stored, id, frame: queue }, clock.now()));
+        const updatedAt = catalogue.recordOf('timer', id)?.updatedAt;
+        unsaved.timer.set(id, touched({ id, updatedAt, frame: queue }, clock.now()));
       }
     }
     // An exposure ends on the timer's page, in one write with its bracket's next frame, and moves
@@ -60,9 +61,8 @@ export function createChanges(store, catalogue, clock) {
         changes.forEach((record, id) => unsaved[list].set(id, record));
         if (list === 'exposures') collectTimer(state.timer, changes);
       }
-      // Settings that nobody has changed are the defaults, and are not stored.
-      if (state.settings !== seen.settings && state.settings.updatedAt > 0) {
-        unsaved.settings.set(SETTINGS_ID, settingsRecord(state.settings));
+      for (const setting of settingRecords(state.settings)) {
+        if (setting.value !== seen.settings[setting.id]) unsaved.settings.set(setting.id, setting);
       }
       seen = Object.fromEntries(Object.keys(seen).map(name => [name, state[name]]));
     },

@@ -7,12 +7,10 @@ import {
   lensSchema,
   planItemSchema,
   queuedFrameSchema,
-  settingsSchema,
+  storedSettingSchema,
 } from '../records/schemas';
 
 export const FORMAT_VERSION = 1;
-
-export const SETTINGS_ID = 'settings';
 
 /** The slices that are plain arrays of records, with the schema of one record. */
 export const LIST_SCHEMAS = {
@@ -29,7 +27,7 @@ export const LISTS = Object.keys(LIST_SCHEMAS);
 export const STORED_SCHEMAS = {
   timer: v.union([exposureSchema, queuedFrameSchema]),
   ...LIST_SCHEMAS,
-  settings: v.object({ id: v.literal(SETTINGS_ID), ...settingsSchema.entries }),
+  settings: storedSettingSchema,
 };
 
 export const COLLECTIONS = Object.keys(STORED_SCHEMAS);
@@ -37,4 +35,9 @@ export const COLLECTIONS = Object.keys(STORED_SCHEMAS);
 export const byCollection = create =>
   Object.fromEntries(COLLECTIONS.map(collection => [collection, create()]));
 
-export const settingsRecord = settings => ({ id: SETTINGS_ID, ...settings });
+/**
+ * Each setting is stored as a record of its own. Changing one then leaves the rest alone, also
+ * when they could not be read or another tab has just changed them.
+ */
+export const settingRecords = settings =>
+  Object.entries(settings).map(([id, value]) => ({ id, updatedAt: settings.updatedAt, value }));

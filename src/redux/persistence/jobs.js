@@ -1,9 +1,11 @@
 /** Runs jobs one at a time, each with storage to itself, also across browser tabs. */
 export function createJobs(storage) {
   let last = Promise.resolve();
+  let unfinished = 0;
 
   function run(job) {
-    const result = last.then(() => storage.exclusively(job));
+    unfinished++;
+    const result = last.then(() => storage.exclusively(job)).finally(() => unfinished--);
     last = result.catch(() => {});
     return result;
   }
@@ -20,13 +22,5 @@ export function createJobs(storage) {
     };
   }
 
-  async function drained() {
-    let awaited;
-    while (awaited !== last) {
-      awaited = last;
-      await awaited;
-    }
-  }
-
-  return { run, coalesced, drained };
+  return { run, coalesced, isBusy: () => unfinished > 0, whenLastEnds: () => last };
 }

@@ -37,8 +37,9 @@ export function createPages(storage, catalogue, onCorrupt) {
   }
 
   async function write(page, records) {
-    if (typeof page.corruptText === 'string') {
+    if (page.corruptText !== null && page.corruptText !== page.setAsideText) {
       await storage.setItem(setAsideKey(page.key), page.corruptText);
+      page.setAsideText = page.corruptText;
     }
     try {
       if (records.length) await storage.setItem(page.key, encodePage(records));

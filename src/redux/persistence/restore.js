@@ -1,5 +1,5 @@
 import { hasEnded, outranks } from '../records/collection';
-import { LISTS, SETTINGS_ID } from './collections';
+import { LISTS } from './collections';
 
 const isSameVersion = (a, b) => Boolean(a && b) && !outranks(a, b) && !outranks(b, a);
 
@@ -40,9 +40,15 @@ function restoredTimer(timer, catalogue, unsaved) {
   return exposure === timer.exposure && queue === timer.queue ? timer : { exposure, queue };
 }
 
-function restoredSettings(settings, catalogue) {
-  const { id, ...stored } = catalogue.recordOf('settings', SETTINGS_ID) ?? settings;
-  return outranks(stored, settings) ? stored : settings;
+function restoredSettings(settings, catalogue, unsaved) {
+  const differing = Object.keys(settings)
+    .filter(id => !unsaved.settings.has(id))
+    .map(id => catalogue.recordOf('settings', id))
+    .filter(
+      stored => stored && JSON.stringify(stored.value) !== JSON.stringify(settings[stored.id]),
+    )
+    .map(({ id, value }) => [id, value]);
+  return differing.length ? { ...settings, ...Object.fromEntries(differing) } : settings;
 }
 
 /** The slices in which storage differs from `state`. Unsaved changes stay as they are. */
@@ -50,7 +56,7 @@ export function restoredSlices(state, catalogue, unsaved) {
   const changedIds = catalogue.takeChangedIds();
   const slices = {
     timer: restoredTimer(state.timer, catalogue, unsaved),
-    settings: restoredSettings(state.settings, catalogue),
+    settings: restoredSettings(state.settings, catalogue, unsaved),
   };
   for (const list of LISTS) {
     const updates = new Map();

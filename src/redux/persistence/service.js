@@ -32,6 +32,10 @@ export function startPersistence(store, { storage, clock, appState }) {
     ...[...corrupt].map(collection => ({ code: 'corrupt', collection })),
   ];
 
+  function reportProblems() {
+    if (!isStopped) report.update([...gaps(), ...writer.problems()]);
+  }
+
   function restore() {
     changes.collect();
     const slices = restoredSlices(store.getState(), catalogue, changes.unsaved);
@@ -52,13 +56,14 @@ export function startPersistence(store, { storage, clock, appState }) {
   async function synchronise() {
     await reader.catchUp();
     restore();
+    // Whoever acts on a loaded store must already know what is missing from it.
+    reportProblems();
     raise('loaded');
     await writer.saveAll();
     await reader.clearUnfinishedBatches();
     restore();
-    if (isStopped) return;
-    report.update([...gaps(), ...writer.problems()]);
-    planHistory();
+    reportProblems();
+    if (!isStopped) planHistory();
   }
 
   const requestSync = jobs.coalesced(synchronise);
@@ -89,10 +94,9 @@ export function startPersistence(store, { storage, clock, appState }) {
   }
 
   async function idle() {
-    await jobs.drained();
-    while (!isStopped && (historyLoading || !reader.hasSeenAll('exposures'))) {
-      await loadHistory();
-      await jobs.drained();
+    const isHistoryLeft = () => historyLoading || !(isStopped || reader.hasSeenAll('exposures'));
+    while (jobs.isBusy() || isHistoryLeft()) {
+      await (jobs.isBusy() ? jobs.whenLastEnds() : loadHistory());
     }
   }
 

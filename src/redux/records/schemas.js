@@ -188,3 +188,10 @@ export const settingsSchema = v.object({
   vibration: v.boolean(),
   cues: v.object(Object.fromEntries(CUES.map(cue => [cue, v.boolean()]))),
 });
+
+export const storedSettingSchema = v.variant(
+  'id',
+  Object.entries(settingsSchema.entries).map(([setting, value]) =>
+    v.object({ ...record, id: v.literal(setting), value }),
+  ),
+);
