@@ -18,8 +18,11 @@ const BUILT_IN_IDS = new Set(BUILT_IN_FILMS.map(({ id }) => id));
 
 /** Returns `{record}` with only the known fields, or `{error}`. */
 export function checkRecord(list, candidate) {
-  const { success, output } = v.safeParse(SCHEMAS[list], candidate, { abortEarly: true });
-  if (!success) return { error: 'invalidRecord' };
+  // Anything but an object lacks every field, and is reported by its first.
+  const fields = typeof candidate === 'object' ? { ...candidate } : {};
+  const { issues, output } = v.safeParse(SCHEMAS[list], fields, { abortEarly: true });
+  // The only check on a record as a whole is that of its curve.
+  if (issues) return { error: 'invalidRecord', field: v.getDotPath(issues[0]) ?? 'model' };
   return list === 'films' && BUILT_IN_IDS.has(output.id)
     ? { error: 'builtInId', name: output.name }
     : { record: output };

@@ -99,6 +99,7 @@ describe('import', () => {
       error: 'invalidRecord',
       section: 'exposures',
       position: 61,
+      field: 'state',
     });
     app.files.offer(sampleBackupText(data), 50e6 + 1);
     expect(await app.act(importBackup())).toEqual({ error: 'tooLarge', limitMb: 50 });

@@ -47,6 +47,15 @@ test.each([
   expect(readBackup(file)).toMatchObject({ error });
 });
 
+test.each([
+  ['id', null],
+  ['lut.0.metered', { ...data.films[1], lut: [{ metered: -1, corrected: 1 }] }],
+  ['model', { ...data.films[1], lut: [] }],
+])('an invalid record is located down to its field %s', (field, film) => {
+  const result = readBackup(edited({ films: [data.films[0], film] }));
+  expect(result).toEqual({ error: 'invalidRecord', section: 'films', position: 2, field });
+});
+
 test('a file cut anywhere is called truncated', () => {
   for (let length = 1; length < text.trim().length; length++) {
     expect(readBackup(text.slice(0, length))).toEqual({ error: 'truncated' });
