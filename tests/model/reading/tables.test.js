@@ -103,6 +103,12 @@ test.each([
   'Metered\t1\t10\t100\nAB5\t2\t50\t1200',
   'Metered,Difference (s)\n1,1\n10,40\n100,1100',
   'Reading A\t1\t2\nReading B\t10\t50\nReading C\t100\t1200',
+  '1\tsec\t2\tsec\n10\tsec\t50\tsec\n100\tsec\t20\tmin',
+  'Metered,Unit,Corrected,Unit\n1,s,2,s\n10,s,50,s\n100,s,20,min',
+  'Metered\tMinutes\tSeconds\n1\t0\t2\n10\t\t50\n100\t20\t0',
+  'Metered\tCorrected exposure (same aperture)\n1\t2\n10\t50\n100\t1200',
+  '1 2 N\n10 50 N-1\n100 1200 N-2',
+  '100 ISO, 20 °C\n1,2\n10,50\n100,1200',
   '1s +1s\n10s +40s\n100s +1100s',
   'Metered\tStops\tFactor\tCorrected\n1\t1\t2\t2\n10\t2.3\t5\t50\n100\t3.6\t12\t1200',
   '1 2 2\n10 50 5\n100 1200 12',
@@ -150,6 +156,28 @@ test.each(
     ['Minutes metered,Corrected\n1,2\n4,12', MINUTES],
     ['Metered (min)\t1\t4\nActual (min)\t2\t12', MINUTES],
     ['Metered (h:mm)\tCorrected (h:mm)\n0:01\t0:02\n0:04\t0:12', MINUTES],
+    [
+      '1,5 200\n2,5 300',
+      [
+        [1.5, 200],
+        [2.5, 300],
+      ],
+    ],
+    [
+      'Metered\tStops to add\n1\t1\n10\t2',
+      [
+        [1, 2],
+        [10, 40],
+      ],
+    ],
+    [
+      '1 2 +1\n2 5 +1\n3 9 +2',
+      [
+        [1, 2],
+        [2, 5],
+        [3, 9],
+      ],
+    ],
     ['1 min 2 min\n4 min 12 min', MINUTES],
     ['1M 2M\n4M 12M', MINUTES],
     ['Time Factor\n1 min 2\n4 min 3', MINUTES],

@@ -34,6 +34,7 @@ const BETWEEN = / ?(?:[-~至到]|から) ?| (?:to|bis|à) /i;
 const PERCENT = /^[+-]? ?\d[\d.,]* ?%$/;
 const NEGATIVE = /^- ?\d/;
 const DATE = /^\d{4}[-/.年]\d\d?[-/.月]\d|^\d\d?([-/.])\d\d?\1(?:\d\d){1,2}$/;
+const SPEED_OR_TEMPERATURE = /^\d+ ?(?:iso|asa|°)/i;
 const NUMBER_LIKE = /^[^a-zA-Z\u00c0-\uffff]{0,3}\d|^[lIoO]+[\d.,]+(?: ?[smh][a-z]{0,2})?$/;
 
 const timeIn = text => readDuration(text, { decimalMark: '.' });
@@ -93,7 +94,7 @@ const kindOf = text => {
   }
   // Number words are values only with a unit, or "a" and "one" in a title would be data.
   const mayBeNumber = /\d|^(?:[零一二两兩三四五六七八九十百半].|\S+ \S)/.test(text);
-  if (!mayBeNumber || DATE.test(text)) {
+  if (!mayBeNumber || DATE.test(text) || SPEED_OR_TEMPERATURE.test(text)) {
     return { kind: 'text' };
   }
   const kind = numberKindOf(text);

@@ -1,8 +1,10 @@
 // Decides which column is the metered time and which columns could correct it.
 
 import { parseFactor, parseStops } from '../number.js';
+import { HOUR, UNIT_AFTER } from '../timeUnits.js';
 import {
   blankCell,
+  describeCell,
   isEntry,
   isFilled,
   isTimeLike,
@@ -29,7 +31,7 @@ const VALUES_OF_ROLE = {
   added: 'added',
 };
 const COLOUR_FILTER = /^\d[\d.]*M$/;
-const AGREEMENT_STOPS = 0.4;
+const AGREEMENT_STOPS = 0.7;
 
 // What the bare numbers of a column are: 'times', 'factors', 'stops', 'added', or null if unknown.
 const valuesOf = ({ role, units, cells }) => {
@@ -142,6 +144,31 @@ const stackBlocks = (table, columns, width) => ({
     .filter(({ cells }) => cells.some(isFilled)),
 });
 
+// One time kept in two columns, such as "Minutes" and "Seconds".
+const continuesTime = (column, at, columns) => {
+  const before = columns[at - 1];
+  return (
+    columns.length > 2 &&
+    Boolean(column.units && before?.units) &&
+    UNIT_AFTER[before.units.bareUnit] === column.units.bareUnit &&
+    [before.role, 'time'].includes(column.role) &&
+    before.cells.every(({ value }) => /^\d*$/.test(value)) &&
+    column.cells.every(({ value }) => Number(value) < 60)
+  );
+};
+
+const joinTimeColumns = (table, larger, smaller) => ({
+  labels: table.labels.filter((_, index) => index !== smaller.index),
+  body: table.body.map((record, row) => {
+    const [whole, rest] = [larger, smaller].map(({ cells }) => cells[row].value || '0');
+    const text = `${whole} ${larger.units.bareUnit === HOUR ? 'h' : 'min'} ${rest}`;
+    const cells = record.cells.map((cell, index) =>
+      index === larger.index ? describeCell(text, cell.line) : cell,
+    );
+    return { ...record, cells: cells.filter((_, index) => index !== smaller.index) };
+  }),
+});
+
 // With commas or spaces between cells, an extra number may be half of its neighbour: "100,1,200".
 const findOverfullRow = ({ body }, columns) => {
   const isUnexplained = column =>
@@ -177,6 +204,10 @@ export const chooseColumns = table => {
   const width = blockWidth(numeric);
   if (width) {
     return chooseColumns(stackBlocks(table, numeric, width));
+  }
+  const smaller = numeric.findIndex(continuesTime);
+  if (smaller > 0) {
+    return chooseColumns(joinTimeColumns(table, numeric[smaller - 1], numeric[smaller]));
   }
   const overfull = findOverfullRow(table, columns.slice(numeric[0]?.index));
   if (overfull || hidesDecimalCommas(table, numeric)) {

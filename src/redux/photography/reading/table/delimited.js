@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { HOUR, unitOf } from '../timeUnits.js';
 import { describeCell, holdsPair, isBroken, isEntry, isText } from './cells.js';
 import { namesExposure, readHeading } from './headings.js';
 
@@ -19,6 +20,19 @@ const parseFields = (lines, delimiter) => {
     : data;
 };
 
+// A spreadsheet may keep each unit in a cell of its own, which is left blank once joined.
+const joinUnits = fields => {
+  const isUnitAt = index =>
+    /^[\d.,/]+$/.test(fields[index - 1]?.trim()) &&
+    unitOf(fields[index]?.trim().toLowerCase()) <= HOUR;
+  return fields.map((field, index) => {
+    if (isUnitAt(index)) {
+      return '';
+    }
+    return isUnitAt(index + 1) ? `${field} ${fields[index + 1]}` : field;
+  });
+};
+
 export const splitDelimited = (lines, delimiter) => {
   let next = 0;
   return parseFields(lines, delimiter).map(fields => {
@@ -28,7 +42,11 @@ export const splitDelimited = (lines, delimiter) => {
     const raw = spanned.map(source => source.raw).join(' ');
     // Spreadsheets pad rows with empty cells, sometimes thousands of them.
     const width = fields.map(Boolean).lastIndexOf(true) + 2;
-    return { line, raw, cells: fields.slice(0, width).map(field => describeCell(field, line)) };
+    return {
+      line,
+      raw,
+      cells: joinUnits(fields.slice(0, width)).map(field => describeCell(field, line)),
+    };
   });
 };
 
@@ -52,7 +70,10 @@ const commasPartCells = lines => {
   const usesBoth = ({ text }) =>
     !text.includes('"') && /\d,\d/.test(text) && /, +[+x]?\d/.test(text);
   const parted = rowsPartedBy(lines, ',')
-    .filter(({ cells }) => !startsWithLabelledValue(cells))
+    .filter(
+      ({ cells }) =>
+        !startsWithLabelledValue(cells) && !cells.some(({ value }) => /^\d+ \d+$/.test(value)),
+    )
     .filter(({ cells }) =>
       cells.every((cell, index) => !isBroken(cell) || !isEntry(cells[index + 1])),
     );

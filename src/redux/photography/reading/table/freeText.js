@@ -15,7 +15,7 @@ import { isFiller, tokenize } from './tokens.js';
 
 const MISSPELT_UNIT =
   /^(?:m[ieu]?n|mi[mu]|h[ro]|he?u|st[odupa]|se[ck]|[a-z]{1,2}(?![a-zà-ÿ'])|[分秒时時小])/i;
-const SHORT_WORD = /^(?:ok|at|in|on|or|no|so|et|ou|ca|n[+-])/i;
+const SHORT_WORD = /^(?:ok|at|in|on|or|no|so|et|ou|ca|n(?![a-z]))/i;
 const WIDEST_SHORT_CORRECTION = 50;
 
 const entryCount = cells => cells.filter(isEntry).length;

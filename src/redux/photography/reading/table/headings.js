@@ -12,12 +12,15 @@ const FACTOR = /fa[ck]tor|facteur|multipl|coeffi|ratio\b|lengthening|倍|[系係
 const STOPS =
   /stops?\b|aperture|\b(?:ev|lw|il)\b|blende|diaph|ouverture|絞り|光圈|[档檔]|[段级級][数數]|\([段级級格]\)/;
 
+const NOT_ABOUT_STOPS =
+  /\b(?:same|no|without|constant|fixed|gleicher?|même) (?:aperture|f.?stop|blende|ouverture)|stop ?watch/g;
+
 // The first that matches decides, so "adjusted development time" is not a corrected time.
 const ROLES = [
   ['other', /develop|\bdev\b|entwickl|développ|révélat|現像|[显顯]影|[冲沖]洗|[([]%|in %|percent/],
   [
     'added',
-    /^(?:add|added|additional|extra|difference|differenz|zuschlag|zugabe)\b(?!.*(?:stop|ev))|to add|zusätzlich|supplémentaire|追加時間|增加(?:时间|時間)/,
+    /^(?:add|added|additional|extra|difference|differenz|zuschlag|zugabe)\b(?!.*(?:stop|ev))|(?:time|sec\w*) to add|zusätzlich|supplémentaire|追加時間|增加(?:时间|時間)/,
   ],
   ['metered', METERED, TIME],
   ['corrected', CORRECTED, /time|zeit\b|temps|时间|時間/],
@@ -65,7 +68,7 @@ const lowered = label => label.slice(0, MAX_HEADING_LENGTH).toLowerCase();
 
 // What a column's label says about it: {label, role, units}, each null where it says nothing.
 export const readHeading = (label = '') => {
-  const text = lowered(label);
+  const text = lowered(label).replace(NOT_ABOUT_STOPS, '');
   const units = unitOptions(text);
   const named = ROLES.find(([, ...patterns]) => patterns.every(words => words.test(text)))?.[0];
   const role =

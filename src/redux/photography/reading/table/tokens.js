@@ -1,4 +1,5 @@
 // Finds the values in a line that has no delimiter: "15s 1m 35s" is two times.
+import { unitOf } from '../timeUnits.js';
 import { describeCell, isEntry, isValue, MAX_CELLS_IN_LINE } from './cells.js';
 
 const ARROW = /-{1,3}>|={1,2}>|[=→⇒⟶⟹➔➜➝➞➡⇨↦►▶≙]|\.{3,9}|…/g;
@@ -89,10 +90,8 @@ const partDash = word => {
 
 const wordsOf = text =>
   spaceSeparators(text, { keepsGaps: text.search(ARROW) < 0 && text.search(CJK_FILLER) < 0 })
-    .replace(/([a-z"'])-(?=\d)/gi, (whole, unit, offset, all) =>
-      /\d ?[a-z"']{1,8}$/i.test(all.slice(Math.max(0, offset - 10), offset + 1))
-        ? `${unit} - `
-        : whole,
+    .replace(/(\d ?)([a-z"']{1,8})-(?=\d)/gi, (whole, number, word) =>
+      unitOf(word.toLowerCase()) ? `${number}${word} - ` : whole,
     )
     .split(' ')
     .filter(Boolean)
