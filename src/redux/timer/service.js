@@ -1,7 +1,7 @@
 import { selectExposure } from '../exposures/slice';
-import { selectLoaded } from '../persistence/slice';
+import { selectHistoryLoaded, selectLoaded } from '../persistence/slice';
 import { ranOut } from '../photography';
-import { createAlertSync, selectTimerUnreadable } from './alertSync';
+import { createAlertSync } from './alertSync';
 import { settleOverdue } from './commands';
 import { createCueCursor } from './cueCursor';
 import { cuesOf } from './moments';
@@ -13,8 +13,8 @@ const CLOCK_JUMP_MS = 1000;
 
 const WATCHED = [
   selectLoaded,
+  selectHistoryLoaded,
   selectRunningExposure,
-  selectTimerUnreadable,
   state => state.settings.language,
 ];
 
@@ -57,7 +57,7 @@ export function startTimerService(store, adapters) {
     timeout = setTimeout(() => {
       const hasJumped = Math.abs(clock.now() - wakeAt) > CLOCK_JUMP_MS;
       look();
-      if (hasJumped) alertSync.request('clock');
+      if (hasJumped) alertSync.request({ afresh: true });
     }, wakeAt - now);
   }
 
@@ -86,7 +86,7 @@ export function startTimerService(store, adapters) {
     appState.onChange(isActive => {
       if (!selectLoaded(store.getState())) return;
       look();
-      if (isActive) alertSync.request('resume');
+      if (isActive) alertSync.request({ afresh: true });
     }),
   ];
   onStoreChange();
