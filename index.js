@@ -1,9 +1,11 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './App';
+import { name } from './app.json';
+import { adapters } from './src/contexts/platform';
+import { launch } from './src/redux/launch';
 
-AppRegistry.registerComponent(appName, () => App);
+adapters.alerts.listenInBackground();
+
+export const model = launch(adapters);
+
+AppRegistry.registerComponent(name, () => () => <App model={model} />);

@@ -1,6 +1,8 @@
 import { DAY, HOUR, MINUTE, MM_PER_UNIT } from '../../redux/photography';
 
 const SHORTEST_DECIMAL_SEC = 0.3;
+// A deep ND stack can ask for more years than a line has room for digits.
+const LONGEST_SHOWN_DAYS = 10000;
 
 const roundTo = (value, digits) => Number(value.toFixed(digits));
 
@@ -44,16 +46,25 @@ export function quantityFormats(language, t) {
     return denominator < 100 ? `1/${number(denominator, 1)}` : `1/${Math.round(denominator)}`;
   }
 
-  const seconds = (value, digits) => withUnit('s', value ? secondsFigure(value, digits) : 0);
+  function seconds(value, digits) {
+    if (value > LONGEST_SHOWN_DAYS * DAY) return withUnit('d', `> ${number(LONGEST_SHOWN_DAYS)}`);
+    return withUnit('s', value ? secondsFigure(value, digits) : 0);
+  }
 
   // Rounding comes before splitting, or 3599.99 s would read "59 min 60 s".
   function duration(value, digits = digitsFor(value)) {
     const rounded = roundTo(value, digits);
-    if (rounded < MINUTE) return seconds(value, digits);
+    if (rounded < MINUTE || value > LONGEST_SHOWN_DAYS * DAY) return seconds(value, digits);
     return Object.entries(split(rounded))
       .filter(([, amount]) => amount > 0)
       .map(([unit, amount]) => withUnit(unit, number(amount, digits)))
       .join(t('unit.joiner'));
+  }
+
+  /** From a minute up a time is also shown in larger units; below that this is null. */
+  function inUnits(value) {
+    const text = duration(value);
+    return text === seconds(value) ? null : text;
   }
 
   function signed(value, digits = 1) {
@@ -72,12 +83,17 @@ export function quantityFormats(language, t) {
       value < 1 && roundTo(value, 3) === value && !Number.isInteger(1 / value)
         ? withUnit('s', number(value, 3))
         : duration(value, 3),
-    /** From a minute up a time is shown both ways. */
-    bothWays(value) {
-      const [inUnits, inSeconds] = [duration(value), seconds(value)];
-      return inUnits === inSeconds ? inSeconds : `${inUnits} (${inSeconds})`;
+    inUnits,
+    bothWays: value => (inUnits(value) ? `${inUnits(value)} (${seconds(value)})` : seconds(value)),
+    stops(value, digits = 1) {
+      const size = Math.abs(roundTo(value, digits));
+      // French counts anything under two as singular.
+      const isSingular = language === 'fr' ? size < 2 : size === 1;
+      return withUnit(isSingular ? 'stop' : 'stops', signed(value, digits));
     },
-    stops: (value, digits = 1) => withUnit('stops', signed(value, digits)),
+    unit: unit => withUnit(unit, '').trim(),
+    fNumber: value => `f/${number(value)}`,
+    diameter: mm => withUnit('mm', number(mm, 3, 3)),
     factor: value => `${number(value, 2)}×`,
     length: (mm, unit = 'mm') => withUnit(unit, number(mm / MM_PER_UNIT[unit], 2)),
   };

@@ -68,10 +68,12 @@ export const repeatOf = exposure => ({
 const frameOf = (shot, frameIndex) =>
   withTimes({ ...shot, frameIndex, meteredSec: frameMeteredSec(shot.bracket, frameIndex) });
 
+export const framesOf = shot =>
+  Array.from({ length: shot.bracket.count }, (_, frameIndex) => frameOf(shot, frameIndex));
+
 export function bracketFrames(shot, { stepStops, count }) {
   const bracket = { stepStops, count, baseMeteredSec: shot.meteredSec };
-  const bracketed = { ...shot, bracket, bracketId: newId() };
-  return Array.from({ length: count }, (_, frameIndex) => frameOf(bracketed, frameIndex));
+  return framesOf({ ...shot, bracket, bracketId: newId() });
 }
 
 export const frameAfter = exposure =>

@@ -1,4 +1,4 @@
-import { correctTime } from './reciprocity.js';
+import { correctTime, stopsBetween } from './reciprocity.js';
 
 const DENSITY_PER_STOP = 0.3;
 
@@ -16,6 +16,9 @@ export const MM_PER_UNIT = { mm: 1, in: 25.4 };
 export const stackStops = filters => filters.reduce((sum, filter) => sum + filter.stops, 0);
 
 export const bellowsFactor = ({ focalMm, extensionMm }) => ((focalMm + extensionMm) / focalMm) ** 2;
+
+export const reciprocityStops = ({ adjustedSec, uncappedSec }) =>
+  stopsBetween(adjustedSec, uncappedSec);
 
 /** From a meter reading to the time on the film: metered → ND → bellows → reciprocity. */
 export function calculateExposure({ film, meteredSec, filters, bellows }) {

@@ -45,7 +45,7 @@ export function nearestMarkedAperture(fNumber) {
 /** A third of a stop longer (+1) or shorter (-1); a marked time moves to the next mark. */
 export function nudgeByThird(seconds, direction) {
   const index = THIRD_STOP_SPEEDS.indexOf(seconds);
-  const exact = Number((seconds * 2 ** (direction / 3)).toPrecision(4));
+  const exact = Number((seconds * 2 ** (direction / 3)).toPrecision(3));
   const nudged = index < 0 ? exact : (THIRD_STOP_SPEEDS[index + direction] ?? seconds);
   return Math.min(MAX_METERED_SEC, Math.max(MIN_METERED_SEC, nudged));
 }

@@ -9,11 +9,6 @@ export const isTimed = ({ correctedSec }) => correctedSec >= MIN_TIMED_SEC;
 export const isInLeadIn = ({ state, startedAt, leadInSec }, now) =>
   state === 'running' && now < startedAt && now >= startedAt - leadInSec * 1000;
 
-export const elapsedMs = ({ startedAt, endAt, endedAt }, now) =>
-  Math.max(0, (endedAt ?? Math.min(now, endAt)) - startedAt);
-
-export const remainingMs = ({ endAt }, now) => Math.max(0, endAt - now);
-
 /** True once the time has run out and until the real closing time is logged. */
 export const ranOut = ({ state, endAt, endedAt, correctedSec }) =>
   state === 'finished' && endedAt === endAt && isTimed({ correctedSec });
@@ -22,6 +17,15 @@ export const ranOut = ({ state, endAt, endedAt, correctedSec }) =>
 export const targetSec = ({ startedAt, endAt }) => (endAt - startedAt) / 1000;
 
 export const actualSec = ({ startedAt, endedAt }) => (endedAt - startedAt) / 1000;
+
+/** Whole seconds that change together and reach zero at `endAt`, whatever its fraction. */
+export function countersAt(exposure, now) {
+  const totalSec = Math.round(targetSec(exposure));
+  const leftSec = Math.max(0, Math.ceil((exposure.endAt - now) / 1000));
+  const isClockSetBack = now < exposure.startedAt && !isInLeadIn(exposure, now);
+  const remainingSec = isClockSetBack ? leftSec : Math.min(totalSec, leftSec);
+  return { elapsedSec: Math.max(0, totalSec - remainingSec), remainingSec };
+}
 
 const withinCap = (exposure, extraSec) =>
   Math.max(0, Math.min(extraSec, MAX_CORRECTED_SEC - targetSec(exposure)));

@@ -36,6 +36,16 @@ export const selectPlanProgress = createSelector(
   },
 );
 
+/** The plan items whose status would change if these exposures were deleted. */
+export function selectItemsChangedBy(state, exposureIds) {
+  const gone = new Set(exposureIds);
+  return selectPlanProgress(state)
+    .filter(
+      ({ exposures, status }) => planStatus(exposures.filter(({ id }) => !gone.has(id))) !== status,
+    )
+    .map(({ item }) => item);
+}
+
 export const savePlanItem =
   fields =>
   (dispatch, getState, { clock }) => {

@@ -15,9 +15,6 @@ export const hasEnded = record => record.state === 'finished' || record.state ==
 export const outranks = (record, other) =>
   hasEnded(record) === hasEnded(other) ? record.updatedAt > other.updatedAt : hasEnded(record);
 
-/** Many records at once, by slice name. For each id the version that outranks the other stays. */
-export const recordsMerged = createAction('records/merged');
-
 export function mergeRecords(records, incoming) {
   const byId = new Map(records.map(record => [record.id, record]));
   for (const record of incoming) {
@@ -42,9 +39,7 @@ export function createCollection(name) {
       const ids = new Set(action.payload);
       return records.filter(({ id }) => !ids.has(id));
     }
-    if (recordsMerged.match(action) && action.payload[name]?.length) {
-      return mergeRecords(records, action.payload[name]);
-    }
+
     return records;
   }
 

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { recordsMerged, touched } from '../records/collection';
+import { touched } from '../records/collection';
 import { CUES } from '../records/vocabulary';
 
 const RECENT_FILMS = 6;
@@ -26,10 +26,6 @@ const slice = createSlice({
   reducers: {
     changed: (settings, { payload }) => touched({ ...settings, ...payload.changes }, payload.now),
   },
-  extraReducers: builder =>
-    builder.addCase(recordsMerged, (settings, { payload }) =>
-      payload.settings?.updatedAt > settings.updatedAt ? payload.settings : settings,
-    ),
 });
 
 export const settingsReducer = slice.reducer;

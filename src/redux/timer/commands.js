@@ -75,12 +75,21 @@ export const discardReady = id => (dispatch, getState) => {
   if (selectOpenExposure(getState())?.state === 'ready') dispatch(exposureDiscarded(id));
 };
 
+const moveEnd = endOf =>
+  whileRunning((exposure, now) => {
+    const endAt = endOf(exposure, now);
+    return endAt && exposureChanged(touched({ ...exposure, endAt }, now));
+  });
+
 /** `amount` names one of EXTENSIONS. */
 export const addTime = amount =>
-  whileRunning((exposure, now) => {
-    const endAt = exposure.endAt + Math.round(EXTENSIONS[amount](exposure) * 1000);
-    return exposureChanged(touched({ ...exposure, endAt }, now));
-  });
+  moveEnd(exposure => exposure.endAt + Math.round(EXTENSIONS[amount](exposure) * 1000));
+
+/** Takes back added time. An end that has passed meanwhile becomes now, so that its cue sounds. */
+export const restoreEnd = earlier =>
+  moveEnd(
+    ({ startedAt }, now) => startedAt === earlier.startedAt && Math.max(earlier.endAt, now + 1),
+  );
 
 // During the lead-in no light has reached the film, so there is nothing to log.
 const endEarly = state =>

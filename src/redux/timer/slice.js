@@ -9,7 +9,6 @@ const slice = createSlice({
   // `exposure` is the one that is ready or running; `queue` is a bracket's first unshot frame.
   initialState: { exposure: null, queue: null },
   reducers: {
-    timerRestored: (_timer, { payload }) => payload,
     exposureChanged(timer, { payload: exposure }) {
       const isAnotherRunning =
         timer.exposure?.state === 'running' && timer.exposure.id !== exposure.id;
@@ -34,7 +33,6 @@ const slice = createSlice({
 export const timerReducer = slice.reducer;
 
 export const {
-  timerRestored,
   exposureChanged,
   exposureDiscarded,
   exposureEnded,

@@ -1,0 +1,68 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { useLocale } from '../contexts/locale/LocaleContext';
+import { GAP, MARGIN, PAGE_WIDTH } from '../contexts/theme/metrics';
+import { themedStyles } from '../contexts/theme/ThemeContext';
+import { Button } from './Button';
+import { Text } from './Text';
+
+const AskContext = createContext(null);
+
+/** Returns ask({title, text, choices: [{label, kind, onPress}], cancelLabel}). */
+export const useAsk = () => useContext(AskContext);
+
+function Question({ question, onClose }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const choose = onPress => () => {
+    onClose();
+    onPress();
+  };
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onClose} style={styles.dialog} testID="dialog">
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+          <Text variant="title" role="heading">
+            {question.title}
+          </Text>
+          {Boolean(question.text) && <Text style={styles.text}>{question.text}</Text>}
+          {question.choices.map(({ onPress, ...choice }, index) => (
+            <Button key={index} {...choice} onPress={choose(onPress)} />
+          ))}
+          <Button
+            kind="plain"
+            label={question.cancelLabel ?? t('action.cancel')}
+            onPress={onClose}
+          />
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+export function DialogProvider({ children }) {
+  const [question, ask] = useState(null);
+  const close = useCallback(() => ask(null), []);
+  return (
+    <AskContext.Provider value={ask}>
+      {children}
+      {question && <Question question={question} onClose={close} />}
+    </AskContext.Provider>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: PAGE_WIDTH,
+    maxHeight: '85%',
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.panel,
+  },
+  scroller: { marginTop: MARGIN },
+  content: { gap: GAP, paddingHorizontal: MARGIN, paddingBottom: GAP },
+  text: { marginBottom: GAP },
+}));

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Animated, Easing } from 'react-native';
+import { MAIN_TARGET } from '../contexts/theme/metrics';
+import { themedStyles } from '../contexts/theme/ThemeContext';
+import { Button } from './Button';
+
+export const HOLD_MS = 800;
+
+const ACTIVATE = [{ name: 'activate' }];
+
+/** Acts only when held, so that a brush of a glove does nothing. A screen reader's tap acts too. */
+export function HoldButton({ onHold, ...props }) {
+  const styles = useStyles();
+  const [progress] = useState(() => new Animated.Value(0));
+  const fill = () =>
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: HOLD_MS,
+      easing: Easing.linear,
+      useNativeDriver: false,
+    }).start();
+  const width = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
+  return (
+    <Button
+      style={styles.button}
+      delayLongPress={HOLD_MS}
+      onPressIn={fill}
+      onPressOut={() => progress.setValue(0)}
+      onLongPress={onHold}
+      accessibilityActions={ACTIVATE}
+      onAccessibilityAction={onHold}
+      {...props}
+    >
+      <Animated.View style={[styles.fill, { width }]} />
+    </Button>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  button: { flex: 1, minHeight: MAIN_TARGET, overflow: 'hidden' },
+  fill: { position: 'absolute', left: 0, top: 0, bottom: 0, backgroundColor: colors.edge },
+}));

@@ -1,0 +1,6 @@
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
+import { useColors } from '../contexts/theme/ThemeContext';
+
+export function Icon({ name, tone = 'ink', size = 22 }) {
+  return <MaterialDesignIcons name={name} size={size} color={useColors()[tone]} aria-hidden />;
+}

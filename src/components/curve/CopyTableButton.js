@@ -1,0 +1,17 @@
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useNotify } from '../../contexts/NoticeContext';
+import { tableToText } from '../../redux/photography';
+import { Button } from '../Button';
+
+export function CopyTableButton({ rows }) {
+  const { t } = useLocale();
+  const { clipboard } = useAdapters();
+  const notify = useNotify();
+  const copy = () =>
+    clipboard.copy(tableToText(rows)).then(
+      () => notify({ text: t('rows.copied') }),
+      () => notify({ text: t('rows.copyFailed') }),
+    );
+  return <Button grow icon="content-copy" label={t('rows.copy')} disabled={!rows} onPress={copy} />;
+}

@@ -1,0 +1,48 @@
+import { describeBasis, describeFilm, joinFacts } from '../../contexts/locale/describe';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { GAP, MAIN_TARGET, RADIUS } from '../../contexts/theme/metrics';
+import { themedStyles } from '../../contexts/theme/ThemeContext';
+import { Icon } from '../Icon';
+import { Column } from '../Row';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+export function FilmButton({ film, ...props }) {
+  const locale = useLocale();
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.button} {...props}>
+      <Column>
+        <Text variant="strong" tone={film ? 'ink' : 'accent'}>
+          {film ? film.name : locale.t('film.choose')}
+          {film && (
+            <Text variant="small" tone="faint">
+              {`  ${joinFacts(film.maker, describeFilm(locale, film))}`}
+            </Text>
+          )}
+        </Text>
+        {film && (
+          <Text variant="small" tone="faint">
+            {describeBasis(locale, film)}
+          </Text>
+        )}
+      </Column>
+      <Icon name="chevron-right" tone="faint" />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MAIN_TARGET,
+    paddingLeft: 10,
+    paddingRight: 4,
+    paddingVertical: GAP / 2,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.edge,
+    backgroundColor: colors.panel,
+  },
+}));

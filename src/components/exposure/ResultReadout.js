@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { MARGIN } from '../../contexts/theme/metrics';
+import { isTimed, nearestMarkedSpeed, reciprocityStops } from '../../redux/photography';
+import { FittedFigure } from '../FittedFigure';
+import { Note } from '../Note';
+import { Row } from '../Row';
+import { usePageWidth } from '../screen/usePageWidth';
+import { Text } from '../Text';
+import { Warnings } from './Warnings';
+
+const FIGURE_SIZE = 38;
+const FIGURE_LINE = { justifyContent: 'space-between' };
+const SECONDS_WIDTH = 96;
+
+/** The corrected time in the footer; without a result, `prompt` says what is missing. */
+export function ResultReadout({ result, prompt, testID }) {
+  const { t, format } = useLocale();
+  const lineWidth = usePageWidth();
+  const correctedSec = result?.correctedSec;
+  const seconds = correctedSec ? format.seconds(correctedSec) : '–';
+  const inUnits = correctedSec && format.inUnits(correctedSec);
+  return (
+    <View aria-live="polite">
+      <Row style={FIGURE_LINE}>
+        <Text variant="small" tone="faint" inBar>
+          {correctedSec ? t('result.corrected') : prompt}
+        </Text>
+        {correctedSec && (
+          <Text variant="smallFigure" tone="faint" inBar>
+            {format.stops(reciprocityStops(result))}
+          </Text>
+        )}
+      </Row>
+      <Row style={FIGURE_LINE}>
+        <FittedFigure
+          size={FIGURE_SIZE}
+          width={lineWidth - SECONDS_WIDTH - MARGIN}
+          tone={correctedSec ? 'accent' : 'faint'}
+          testID={inUnits ? undefined : testID}
+        >
+          {inUnits || seconds}
+        </FittedFigure>
+        {inUnits && (
+          <FittedFigure size={22} width={SECONDS_WIDTH} testID={testID}>
+            {seconds}
+          </FittedFigure>
+        )}
+      </Row>
+      {correctedSec && <Warnings result={result} brief />}
+      {correctedSec && !isTimed(result) && (
+        <Note
+          inBar
+          text={t('result.useSpeed', { speed: format.seconds(nearestMarkedSpeed(correctedSec)) })}
+        />
+      )}
+    </View>
+  );
+}

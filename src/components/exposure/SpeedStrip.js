@@ -1,0 +1,89 @@
+import { memo, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { MARGIN } from '../../contexts/theme/metrics';
+import { themedStyles } from '../../contexts/theme/ThemeContext';
+import { durationToText, HOUR, MARKED_SPEEDS, MINUTE } from '../../redux/photography';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const MARK_WIDTH = 52;
+const FIRST_IN_VIEW = MARKED_SPEEDS.indexOf(1);
+
+function markOf(seconds, language) {
+  if (seconds < MINUTE) return { figure: durationToText(seconds, language), unit: 's' };
+  return seconds < HOUR
+    ? { figure: String(seconds / MINUTE), unit: 'min' }
+    : { figure: String(seconds / HOUR), unit: 'h' };
+}
+
+const Mark = memo(function SpeedMark({ seconds, isChosen, width, onChoose }) {
+  const { format, language } = useLocale();
+  const styles = useStyles();
+  const { figure, unit } = markOf(seconds, language);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={format.duration(seconds)}
+      style={[styles.mark, { width }, isChosen && styles.chosen]}
+      onPress={() => onChoose(unit === 's' ? figure : `${figure} ${unit}`)}
+    >
+      <View style={styles.tick} />
+      <Text
+        variant={figure.length > 4 ? 'smallFigure' : 'figure'}
+        tone={isChosen ? 'paper' : 'ink'}
+      >
+        {figure}
+      </Text>
+      <Text variant="small" tone={isChosen ? 'paper' : 'faint'}>
+        {format.unit(unit)}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** A ruler of marked speeds. `onChoose` gets the mark as text for the metered field. */
+export const SpeedStrip = memo(function Strip({ chosenSec, onChoose }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const scroller = useRef(null);
+  const isPlaced = useRef(false);
+  const width = MARK_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+
+  function place() {
+    if (isPlaced.current) return;
+    isPlaced.current = true;
+    scroller.current.scrollTo({ x: (FIRST_IN_VIEW - 0.45) * width, animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      role="radiogroup"
+      aria-label={t('calculator.markedSpeeds')}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={place}
+      style={styles.strip}
+    >
+      {MARKED_SPEEDS.map(seconds => (
+        <Mark
+          key={seconds}
+          seconds={seconds}
+          isChosen={seconds === chosenSec}
+          width={width}
+          onChoose={onChoose}
+        />
+      ))}
+    </ScrollView>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  strip: { marginHorizontal: -MARGIN, borderTopWidth: 1, borderColor: colors.edge },
+  mark: { alignItems: 'center', justifyContent: 'flex-start', paddingBottom: 2 },
+  chosen: { backgroundColor: colors.ink },
+  tick: { width: 1, height: 7, marginBottom: 1, backgroundColor: colors.edge },
+}));

@@ -1,0 +1,59 @@
+import { useEffect, useRef } from 'react';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { FieldFrame } from './FieldFrame';
+import { InputBox } from './InputBox';
+import { afterKey } from './keys';
+import { useFieldFocus } from './useFieldFocus';
+
+/** An input that the app's keypad types into. As on a calculator, the first key starts afresh. */
+export function KeypadInput({ keys = 'number', value, onChangeText, ...props }) {
+  const { input, onKey, isActive, activate } = useFieldFocus(keys);
+  const lastTyped = useRef(null);
+
+  function type(text) {
+    lastTyped.current = text;
+    onChangeText(text);
+  }
+
+  useEffect(() => {
+    onKey.current = key => type(afterKey(value, key, { isFresh: value !== lastTyped.current }));
+  });
+
+  function startEntry() {
+    lastTyped.current = null;
+    activate();
+  }
+
+  return (
+    <InputBox
+      ref={input}
+      look="figure"
+      inputMode="none"
+      showSoftInputOnFocus={false}
+      selectTextOnFocus
+      autoCorrect={false}
+      isActive={isActive}
+      value={value}
+      onChangeText={type}
+      onFocus={startEntry}
+      onPressIn={activate}
+      {...props}
+    />
+  );
+}
+
+/** `entry` is what the field's reader made of the text. */
+export function NumberField({ label, hideLabel, entry, hint, ...props }) {
+  return (
+    <FieldFrame label={!hideLabel && label} fault={entry.fault} hint={hint}>
+      <KeypadInput aria-label={label} isFaulty={Boolean(entry.fault)} {...props} />
+    </FieldFrame>
+  );
+}
+
+/** Echoes the time that it understood. */
+export function DurationField({ entry, hint, ...props }) {
+  const { format } = useLocale();
+  const echo = entry.value ? `= ${format.exactDuration(entry.value)}` : hint;
+  return <NumberField keys="duration" entry={entry} hint={echo} {...props} />;
+}

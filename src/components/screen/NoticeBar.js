@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useNotice, useNotify } from '../../contexts/NoticeContext';
+import { GAP, RADIUS } from '../../contexts/theme/metrics';
+import { themedStyles } from '../../contexts/theme/ThemeContext';
+import { Button, IconButton } from '../Button';
+import { Column, Row } from '../Row';
+import { Text } from '../Text';
+
+const SHOWN_MS = 10000;
+
+export function NoticeBar() {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const notice = useNotice();
+  const notify = useNotify();
+
+  useEffect(() => {
+    const timeout = notice && setTimeout(() => notify(null), SHOWN_MS);
+    return () => clearTimeout(timeout);
+  }, [notice, notify]);
+
+  if (!notice) return null;
+
+  function undo() {
+    notify(null);
+    notice.undo();
+  }
+
+  return (
+    <Row role="status" aria-live="polite" style={styles.bar} testID="notice">
+      <Column>
+        <Text inBar>{notice.text}</Text>
+      </Column>
+      {notice.undo && <Button kind="plain" label={t('action.undo')} onPress={undo} />}
+      <IconButton icon="close" label={t('action.dismiss')} onPress={() => notify(null)} />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    position: 'absolute',
+    left: GAP,
+    right: GAP,
+    bottom: GAP,
+    gap: 0,
+    paddingLeft: 12,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.ink,
+    backgroundColor: colors.panel,
+  },
+}));

@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { GAP, MARGIN } from '../../contexts/theme/metrics';
+import { themedStyles } from '../../contexts/theme/ThemeContext';
+import { Keypad } from '../fields/Keypad';
+import { ActiveFieldContext } from '../fields/useFieldFocus';
+import { Header } from './Header';
+import { NoticeBar } from './NoticeBar';
+import { Page } from './Page';
+import { StorageBanner } from './StorageBanner';
+
+function useActiveField(isFocused) {
+  const [field, setField] = useState(null);
+  const finishEntry = useCallback(() => {
+    field?.input.current?.blur();
+    setField(null);
+  }, [field]);
+
+  useEffect(() => {
+    field?.setIsActive(true);
+    return () => field?.setIsActive(false);
+  }, [field]);
+
+  useEffect(() => {
+    if (!isFocused) finishEntry();
+  }, [isFocused, finishEntry]);
+
+  return { field, setField, finishEntry };
+}
+
+/** A header, a page that scrolls (unless it holds a list), a footer that stays, and the keypad. */
+export function Screen({ footer, hasList = false, children, ...header }) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const { field, setField, finishEntry } = useActiveField(isFocused);
+  return (
+    <ActiveFieldContext.Provider value={setField}>
+      <Header {...header} />
+      {isFocused && <StorageBanner />}
+      <View style={styles.body}>
+        {hasList ? children : <Page activeInput={field?.input}>{children}</Page>}
+        {isFocused && <NoticeBar />}
+      </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+      {field?.keys && <Keypad field={field} onDone={finishEntry} />}
+    </ActiveFieldContext.Provider>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  body: { flex: 1 },
+  footer: {
+    gap: GAP,
+    paddingHorizontal: MARGIN,
+    paddingVertical: GAP,
+    borderTopWidth: 1,
+    borderColor: colors.edge,
+  },
+}));

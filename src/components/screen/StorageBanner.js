@@ -1,0 +1,25 @@
+import { memo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { dismissProblem, retryStorage, selectStorageProblems } from '../../redux/persistence/slice';
+import { Banner } from '../Banner';
+
+const RETRIED = ['saveFailed', 'unreadable'];
+
+export const StorageBanner = memo(function Problems() {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const problems = useSelector(selectStorageProblems);
+  const codes = [...new Set(problems.map(({ code }) => code))];
+  const dismiss = code =>
+    problems.filter(one => one.code === code).forEach(one => dispatch(dismissProblem(one)));
+  return codes.map(code => (
+    <Banner
+      key={code}
+      text={t(`storage.${code}`)}
+      action={t(RETRIED.includes(code) ? 'action.retry' : 'action.dismiss')}
+      onAction={() => (RETRIED.includes(code) ? dispatch(retryStorage()) : dismiss(code))}
+      testID="storage-banner"
+    />
+  ));
+});

@@ -1,0 +1,16 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { getLocale, i18n } from './locale';
+
+const LocaleContext = createContext(null);
+
+/** {language, t, format} */
+export const useLocale = () => useContext(LocaleContext);
+
+export function LocaleProvider({ children }) {
+  const { language, format } = getLocale(useSelector(state => state.settings.language));
+  const { t } = useTranslation(undefined, { i18n, lng: language });
+  const locale = useMemo(() => ({ language, t, format }), [language, t, format]);
+  return <LocaleContext.Provider value={locale}>{children}</LocaleContext.Provider>;
+}

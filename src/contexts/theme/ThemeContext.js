@@ -1,0 +1,53 @@
+import { createContext, useContext, useMemo } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { FONTS } from './metrics';
+import { PALETTES, selectPaletteName } from './palettes';
+
+const ThemeContext = createContext(PALETTES.dark);
+
+export const useColors = () => useContext(ThemeContext);
+
+/** Returns a hook for styles that depend on the palette; each palette's sheet is made once. */
+export function themedStyles(stylesFor) {
+  const sheets = new Map();
+  return function useStyles() {
+    const colors = useColors();
+    if (!sheets.has(colors)) sheets.set(colors, StyleSheet.create(stylesFor(colors)));
+    return sheets.get(colors);
+  };
+}
+
+function paperTheme(colors, base) {
+  return {
+    ...base,
+    roundness: 0.5,
+    fonts: configureFonts({ config: { fontFamily: FONTS.sans } }),
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      background: colors.paper,
+      surface: colors.panel,
+      onSurface: colors.ink,
+      outline: colors.rule,
+      backdrop: '#000000B3',
+    },
+  };
+}
+
+export function ThemeProvider({ children }) {
+  const name = useSelector(selectPaletteName);
+  const colors = PALETTES[name];
+  const isLight = name === 'light';
+  const theme = useMemo(
+    () => paperTheme(colors, isLight ? MD3LightTheme : MD3DarkTheme),
+    [colors, isLight],
+  );
+  return (
+    <ThemeContext.Provider value={colors}>
+      <StatusBar hidden={name === 'red'} barStyle={isLight ? 'dark-content' : 'light-content'} />
+      <PaperProvider theme={theme}>{children}</PaperProvider>
+    </ThemeContext.Provider>
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  MAX_FILTER_STOPS,
+  MAX_METERED_SEC,
+  MIN_METERED_SEC,
+  MM_PER_UNIT,
+  ND_UNITS,
+  parseDuration,
+  parseNumber,
+  parseStops,
+} from '../photography';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../records/vocabulary';
+
+// Each reader turns typed text into {value} or {fault}. Blank text is {value: null}.
+
+const MAX_LENGTH_MM = 5000;
+
+export const BLANK = { value: null };
+
+export const fault = (error, details) => ({ value: null, fault: { error, ...details } });
+
+export const hasFault = entries => Object.values(entries).some(entry => entry.fault);
+
+export const required = entry => (entry.value === null && !entry.fault ? fault('empty') : entry);
+
+/** A required field is not at fault for being blank until the user tries to save. */
+export const unlessBlank = entry => (entry.fault?.error === 'empty' ? BLANK : entry);
+
+function entryOf(parsed, value) {
+  if (parsed.error === 'empty') return BLANK;
+  return parsed.error ? { value: null, fault: parsed } : { value };
+}
+
+const within = (entry, min, max) =>
+  entry.value !== null && (entry.value < min || entry.value > max)
+    ? fault('outOfRange', { min, max })
+    : entry;
+
+export function readDuration(text, language) {
+  const parsed = parseDuration(text, language);
+  return entryOf(parsed, parsed.seconds);
+}
+
+export function readMetered(text, language) {
+  const entry = readDuration(text, language);
+  return within(entry, MIN_METERED_SEC, MAX_METERED_SEC).fault && !entry.fault
+    ? fault('timeOutOfRange', { minSec: MIN_METERED_SEC, maxSec: MAX_METERED_SEC })
+    : entry;
+}
+
+export const numberReader =
+  (min, max, { grouping = false } = {}) =>
+  (text, language) => {
+    const parsed = parseNumber(text, language, { grouping });
+    return within(entryOf(parsed, parsed.value), min, max);
+  };
+
+export const readFocal = numberReader(1, MAX_LENGTH_MM, { grouping: true });
+export const readIso = numberReader(0.01, 1000000, { grouping: true });
+export const readFNumber = numberReader(0.5, 10000, { grouping: true });
+export const readDiameter = numberReader(0.01, 50);
+export const readPercent = numberReader(0, 100);
+
+const mapValue = (entry, convert) =>
+  entry.value === null ? entry : { value: convert(entry.value) };
+
+/** In millimetres. Inches never reach a thousand, so their separator is a decimal mark. */
+export function readLength(text, language, unit) {
+  const max = Math.round(MAX_LENGTH_MM / MM_PER_UNIT[unit]);
+  const entry = numberReader(0, max, { grouping: unit === 'mm' })(text, language);
+  return mapValue(entry, length => length * MM_PER_UNIT[unit]);
+}
+
+/** In stops. */
+export function readFilter({ text, unit }, language) {
+  const { toStops, fromStops } = ND_UNITS[unit];
+  const parsed =
+    unit === 'stops'
+      ? parseStops(text)
+      : parseNumber(text, language, { grouping: unit === 'factor' });
+  const entry = within(entryOf(parsed, parsed.value), fromStops(0), fromStops(MAX_FILTER_STOPS));
+  return mapValue(entry, amount => Math.min(MAX_FILTER_STOPS, toStops(amount)));
+}
+
+const textReader = max => text =>
+  text.trim().length > max ? fault('tooLong', { max }) : { value: text.trim() };
+
+export const readLabel = textReader(MAX_NAME_LENGTH);
+export const readNote = textReader(MAX_NOTE_LENGTH);
+export const readName = text => (text.trim() ? readLabel(text) : fault('empty'));

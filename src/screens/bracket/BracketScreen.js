@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Select } from '../../components/fields/Select';
+import { Column, Row } from '../../components/Row';
+import { Screen } from '../../components/screen/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useReading } from '../../contexts/session/useReading';
+import { bracketFrames, createShot, framesOf } from '../../redux/exposures/shot';
+import { BRACKET_COUNTS, BRACKET_STEPS } from '../../redux/photography';
+import { selectQueuedFrame } from '../../redux/timer/slice';
+import { FilmSection } from '../shared/FilmSection';
+import { SessionMeteredField } from '../shared/SessionMeteredField';
+import { promptFor } from '../shared/ShotFooter';
+import { useStartShot } from '../shared/useStartShot';
+import { FrameList } from './FrameList';
+import { AbandonBracketButton, NextFrameButton } from './QueueButtons';
+
+const STEP_MARKS = ['⅓', '½', '1'];
+
+function BracketQueue({ queued }) {
+  const { t } = useLocale();
+  return (
+    <Screen title={t('bracket.title')} subtitle={queued.film.name} footer={<NextFrameButton />}>
+      <Section title={t('bracket.underWay')}>
+        <FrameList frames={framesOf(queued)} nextIndex={queued.frameIndex} />
+      </Section>
+      <AbandonBracketButton />
+    </Screen>
+  );
+}
+
+function BracketSetup() {
+  const locale = useLocale();
+  const { t } = locale;
+  const reading = useReading();
+  const start = useStartShot();
+  const [stepStops, setStepStops] = useState(1);
+  const [count, setCount] = useState(3);
+  const { film, result } = reading;
+  const frames = film && result && bracketFrames(createShot(result), { stepStops, count });
+  const steps = BRACKET_STEPS.map((value, at) => ({
+    value,
+    label: t('unit.stop', { value: STEP_MARKS[at] }),
+  }));
+  const counts = BRACKET_COUNTS.map(value => ({ value, label: String(value) }));
+
+  return (
+    <Screen
+      title={t('bracket.title')}
+      footer={
+        <Button
+          kind="main"
+          icon="timer-outline"
+          label={t('bracket.start')}
+          disabled={!frames}
+          onPress={() => start(frames[0])}
+        />
+      }
+    >
+      <FilmSection number={1} film={film} testPrefix="bracket-" />
+      <SessionMeteredField number={2} title={t('bracket.base')} reading={reading} />
+      <Section number={3} title={t('bracket.frames')}>
+        <Row align="top">
+          <Column>
+            <Select
+              label={t('bracket.step')}
+              options={steps}
+              value={stepStops}
+              onChange={setStepStops}
+            />
+          </Column>
+          <Column>
+            <Select label={t('bracket.count')} options={counts} value={count} onChange={setCount} />
+          </Column>
+        </Row>
+        {frames ? (
+          <FrameList frames={frames} />
+        ) : (
+          <Text tone="faint">
+            {reading.isFaulty ? t('result.faultyOnCalculator') : promptFor(locale, reading)}
+          </Text>
+        )}
+      </Section>
+    </Screen>
+  );
+}
+
+export function BracketScreen() {
+  const queued = useSelector(selectQueuedFrame);
+  return queued ? <BracketQueue queued={queued} /> : <BracketSetup />;
+}

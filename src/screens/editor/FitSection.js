@@ -1,0 +1,82 @@
+import { memo, useState } from 'react';
+import { Button } from '../../components/Button';
+import { FactTable } from '../../components/FactTable';
+import { Choice } from '../../components/fields/Choice';
+import { FigureTable } from '../../components/FigureTable';
+import { Note } from '../../components/Note';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useNotify } from '../../contexts/NoticeContext';
+import { powerDraft } from '../../redux/films/draft/draft';
+import { fitPowerLaw, GOOD_FIT_STOPS } from '../../redux/photography';
+
+// More than these are listed on request: every keypress in the table moves all of them.
+const ALWAYS_LISTED = 12;
+
+function Fit({ lut, freeThreshold, edit }) {
+  const { t, format, language } = useLocale();
+  const notify = useNotify();
+  const [listedLut, setListedLut] = useState(null);
+  const { curve, errors, worstStops } = fitPowerLaw(lut, { freeThreshold });
+  const isGood = worstStops <= GOOD_FIT_STOPS;
+  const rowOf = ({ metered, fittedSec, stops }) => ({
+    cells: [format.duration(metered), format.duration(fittedSec), format.signed(stops, 2)],
+  });
+
+  function adopt() {
+    const power = powerDraft({ ...curve, threshold: curve.thresholdSec }, language);
+    edit.stock({ model: 'power', power });
+    notify({ text: t('fit.adopted') });
+  }
+
+  return (
+    <>
+      <FactTable
+        facts={[
+          { label: t('power.exponent'), value: format.number(curve.exponent, 3), isResult: true },
+          { label: t('power.threshold'), value: format.exactDuration(curve.thresholdSec) },
+          {
+            label: t('fit.worst'),
+            value: format.stops(worstStops, 2).slice(1),
+            testID: 'fit-worst',
+          },
+        ]}
+      />
+      <Note tone={isGood ? 'faint' : 'caution'} text={t(isGood ? 'fit.good' : 'fit.poor')} />
+      {lut.length <= ALWAYS_LISTED || listedLut === lut ? (
+        <FigureTable
+          headings={[t('working.metered'), t('fit.fitted'), t('fit.error')]}
+          rows={errors.map(rowOf)}
+          testID="fit-errors"
+        />
+      ) : (
+        <Button label={t('fit.listErrors')} onPress={() => setListedLut(lut)} />
+      )}
+      <Button label={t('fit.adopt')} onPress={adopt} testID="fit-adopt" />
+    </>
+  );
+}
+
+export const FitSection = memo(function PowerFit({ number, lut, edit }) {
+  const { t } = useLocale();
+  const [freeThreshold, setFreeThreshold] = useState(false);
+  return (
+    <Section number={number} title={t('fit.title')}>
+      <Choice
+        label={t('fit.threshold')}
+        options={[false, true].map(value => ({
+          value,
+          label: t(value ? 'fit.free' : 'fit.fixed'),
+        }))}
+        value={freeThreshold}
+        onChange={setFreeThreshold}
+      />
+      {lut ? (
+        <Fit lut={lut} freeThreshold={freeThreshold} edit={edit} />
+      ) : (
+        <Text tone="faint">{t('fit.needsRows')}</Text>
+      )}
+    </Section>
+  );
+});

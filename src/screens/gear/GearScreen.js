@@ -1,0 +1,20 @@
+import { Screen } from '../../components/screen/Screen';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { BackupSection } from './BackupSection';
+import { CustomFilmsSection } from './CustomFilmsSection';
+import { DisplaySection } from './DisplaySection';
+import { CamerasSection, LensesSection } from './GearSections';
+import { TimerSection } from './TimerSection';
+
+export function GearScreen({ navigation }) {
+  return (
+    <Screen title={useLocale().t('gear.title')}>
+      <CamerasSection number={1} navigation={navigation} />
+      <LensesSection number={2} navigation={navigation} />
+      <CustomFilmsSection number={3} navigation={navigation} />
+      <TimerSection number={4} />
+      <DisplaySection number={5} />
+      <BackupSection number={6} />
+    </Screen>
+  );
+}

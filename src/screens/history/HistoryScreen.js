@@ -1,0 +1,109 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ExposureRow } from '../../components/exposure/ExposureRow';
+import { Select } from '../../components/fields/Select';
+import { List } from '../../components/List';
+import { Column, Row } from '../../components/Row';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { GAP, MARGIN } from '../../contexts/theme/metrics';
+import { filterHistory, subjectsIn } from '../../redux/exposures/filters';
+import { selectHistory } from '../../redux/exposures/slice';
+import { selectRunningExposure } from '../../redux/timer/slice';
+import { openExposure } from '../routes';
+import { TabScreen } from '../shared/TabScreen';
+import { useHistoryLoaded } from '../shared/useHistoryLoaded';
+import { useDeleteExposures } from './useDeleteExposures';
+
+const idOf = exposure => exposure.id;
+
+/** A choice lapses when the last exposure that it matched is deleted. */
+function useFilter(history, idField) {
+  const { t } = useLocale();
+  const [chosenId, onChange] = useState(null);
+  const subjects = useMemo(() => subjectsIn(history, idField), [history, idField]);
+  return {
+    options: [
+      { value: null, label: t('history.all') },
+      ...subjects.map(({ id, name }) => ({ value: id, label: name })),
+    ],
+    value: subjects.some(({ id }) => id === chosenId) ? chosenId : null,
+    onChange,
+  };
+}
+
+export function HistoryScreen({ navigation }) {
+  const { t, format } = useLocale();
+  const isLoaded = useHistoryLoaded();
+  const ended = useSelector(selectHistory);
+  const running = useSelector(selectRunningExposure);
+  const history = useMemo(() => (running ? [running, ...ended] : ended), [running, ended]);
+  const film = useFilter(history, 'filmId');
+  const camera = useFilter(history, 'cameraId');
+  const shown = useMemo(
+    () => filterHistory(history, { filmId: film.value, cameraId: camera.value }),
+    [history, film.value, camera.value],
+  );
+  const deleteExposures = useDeleteExposures();
+  const renderItem = useCallback(
+    ({ item }) => (
+      <ExposureRow
+        exposure={item}
+        onOpen={one => openExposure(navigation, one)}
+        testID="history-row"
+      />
+    ),
+    [navigation],
+  );
+
+  const deleteAll = () =>
+    deleteExposures({
+      ids: ended.map(idOf),
+      title: t('history.deleteAllTitle', { total: format.number(ended.length) }),
+    });
+  const emptyKey = history.length ? 'history.noMatch' : 'history.empty';
+
+  return (
+    <TabScreen
+      hasList
+      title={t('tab.history')}
+      subtitle={!isLoaded && t('history.loading')}
+      footer={
+        ended.length > 0 && (
+          <Button
+            kind="danger"
+            label={t('history.deleteAll')}
+            disabled={!isLoaded}
+            onPress={deleteAll}
+          />
+        )
+      }
+    >
+      {history.length > 0 && (
+        <Row align="top" style={styles.filters}>
+          <Column>
+            <Select {...film} label={t('film.title')} testID="history-film" />
+          </Column>
+          <Column>
+            <Select {...camera} label={t('camera.title')} testID="history-camera" />
+          </Column>
+        </Row>
+      )}
+      <List
+        key={`${film.value}/${camera.value}`}
+        data={shown}
+        keyExtractor={idOf}
+        renderItem={renderItem}
+        ListEmptyComponent={
+          isLoaded ? (
+            <EmptyState icon="history" title={t(emptyKey)} hint={t(`${emptyKey}Hint`)} />
+          ) : null
+        }
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: MARGIN, paddingVertical: GAP } });

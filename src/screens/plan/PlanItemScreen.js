@@ -1,0 +1,37 @@
+import { useCallback } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { FilmButton } from '../../components/exposure/FilmButton';
+import { FieldFrame } from '../../components/fields/FieldFrame';
+import { TextField } from '../../components/fields/TextField';
+import { Screen } from '../../components/screen/Screen';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { planItemForm } from '../../redux/entry/recordForms';
+import { selectFilm } from '../../redux/films/slice';
+import { removePlanItem, savePlanItem, selectPlanItem } from '../../redux/plan/slice';
+import { useFilmRequest } from '../shared/useFilmPicking';
+import { useRecordForm } from '../shared/useRecordForm';
+
+export function PlanItemScreen({ route }) {
+  const { t } = useLocale();
+  const item = useSelector(state => selectPlanItem(state, route.params?.id));
+  const { form, set, field, footer } = useRecordForm({
+    rules: planItemForm,
+    record: item ?? {},
+    save: savePlanItem,
+    remove: removePlanItem,
+    removalText: t('plan.deleteText'),
+  });
+  const film = useSelector(state => selectFilm(state, form.filmId));
+  const pickFilm = useFilmRequest(useCallback(id => set('filmId', id), [set]));
+  return (
+    <Screen title={t(item ? 'plan.edit' : 'plan.add')} footer={footer}>
+      <TextField {...field('title')} label={t('plan.itemTitle')} testID="plan-title" />
+      <TextField {...field('note')} label={t('exposure.note')} look="lines" />
+      <FieldFrame label={t('plan.film')}>
+        <FilmButton film={film} onPress={pickFilm} testID="plan-film-button" />
+      </FieldFrame>
+      {film && <Button kind="plain" label={t('plan.noFilm')} onPress={() => set('filmId', null)} />}
+    </Screen>
+  );
+}

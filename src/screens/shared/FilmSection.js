@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { FilmButton } from '../../components/exposure/FilmButton';
+import { Section } from '../../components/Section';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useSessionActions } from '../../contexts/session/SessionContext';
+import { GAP, MARGIN } from '../../contexts/theme/metrics';
+import { selectRecentFilms } from '../../redux/films/slice';
+import { useOpenPicker } from './useFilmPicking';
+
+export const FilmSection = memo(function Film({ number, film, testPrefix = '', children }) {
+  const { t } = useLocale();
+  const { setFilm } = useSessionActions();
+  const openPicker = useOpenPicker('session');
+  const others = useSelector(selectRecentFilms).filter(recent => recent !== film);
+  return (
+    <Section number={number} title={t('film.title')}>
+      <FilmButton film={film} onPress={openPicker} testID={`${testPrefix}film-button`} />
+      {others.length > 0 && (
+        <ScrollView
+          horizontal
+          aria-label={t('film.recent')}
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.recents}
+        >
+          {others.map(({ id, name }) => (
+            <Button key={id} icon="history" label={name} onPress={() => setFilm(id)} />
+          ))}
+        </ScrollView>
+      )}
+      {children}
+    </Section>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -MARGIN },
+  recents: { gap: GAP, paddingHorizontal: MARGIN },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { AdviceCard } from '../../components/exposure/AdviceCard';
+import { Warnings } from '../../components/exposure/Warnings';
+import { Working } from '../../components/exposure/Working';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { ROUTES } from '../routes';
+import { promptFor } from './ShotFooter';
+import { usePicking } from './useFilmPicking';
+
+export function WorkingSection({ number, reading, testPrefix }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigation = useNavigation();
+  const picking = usePicking('session');
+  const { film, result } = reading;
+  const corrected = film && result;
+  return (
+    <Section number={number} title={t('working.title')}>
+      {result ? (
+        <Working result={result} testPrefix={testPrefix} />
+      ) : (
+        <Text tone="faint">{promptFor(locale, reading)}</Text>
+      )}
+      {corrected && <Warnings result={corrected} />}
+      {corrected && corrected.warnings.includes('noData') && (
+        <Button
+          icon="plus"
+          label={t('working.makeCurve')}
+          onPress={() =>
+            navigation.navigate(
+              ROUTES.stockEditor,
+              film.builtIn ? { copyId: film.id, picking } : { id: film.id },
+            )
+          }
+        />
+      )}
+      {corrected && <AdviceCard result={corrected} />}
+      {film && (
+        <Button
+          icon="chart-bell-curve-cumulative"
+          label={t('working.openSheet')}
+          onPress={() => navigation.navigate(ROUTES.filmSheet, { id: film.id, picking })}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { shallowEqual, useDispatch } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { useLocale } from '../../contexts/locale/LocaleContext';
+import { hasFault, unlessBlank } from '../../redux/entry/fields';
+import { valuesOf } from '../../redux/entry/recordForms';
+import { useConfirmDelete } from './useConfirmDelete';
+import { useLeaveGuard } from './useLeaveGuard';
+
+/** The state, checks and footer of a form for one small record. */
+export function useRecordForm({ rules, record, save, remove, removalText }) {
+  const { t, language } = useLocale();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [opened] = useState(() => rules.open(record, language));
+  const [form, setForm] = useState(opened);
+  const [hasTriedSave, setHasTriedSave] = useState(false);
+  const leave = useLeaveGuard(!shallowEqual(form, opened));
+  const confirmDelete = useConfirmDelete();
+  const entries = rules.read(form, language);
+
+  const set = useCallback((name, value) => setForm(old => ({ ...old, [name]: value })), []);
+
+  const leaveWith = action =>
+    leave(() => {
+      dispatch(action);
+      navigation.goBack();
+    });
+
+  function submit() {
+    setHasTriedSave(true);
+    if (!hasFault(entries)) leaveWith(save({ ...record, ...valuesOf(entries) }));
+  }
+
+  const askToDelete = () =>
+    confirmDelete({
+      title: t('action.deleteThis'),
+      text: removalText,
+      onDelete: () => leaveWith(remove(record.id)),
+    });
+
+  return {
+    form,
+    set,
+    field: name => ({
+      value: form[name],
+      entry: hasTriedSave ? entries[name] : unlessBlank(entries[name]),
+      onChangeText: text => set(name, text),
+    }),
+    footer: (
+      <Row>
+        {record.id && <Button kind="danger" label={t('action.delete')} onPress={askToDelete} />}
+        <Button kind="main" grow label={t('action.save')} onPress={submit} testID="record-save" />
+      </Row>
+    ),
+  };
+}
