@@ -14,7 +14,6 @@ import { AppNavigator } from './src/navigators/AppNavigator';
 import { selectLoaded } from './src/redux/persistence/slice';
 
 function Screens({ resumedId }) {
-  // After a failure, the link that led to it is not followed again.
   const [hasFailed, setHasFailed] = useState(false);
   if (!useSelector(selectLoaded)) return null;
   return (
@@ -25,7 +24,7 @@ function Screens({ resumedId }) {
             <SessionProvider>
               <NoticeProvider>
                 <DialogProvider>
-                  <AppNavigator resumedId={resumedId} followsLinks={!hasFailed} />
+                  <AppNavigator resumedId={resumedId} isRecovering={hasFailed} />
                 </DialogProvider>
               </NoticeProvider>
             </SessionProvider>

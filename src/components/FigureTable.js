@@ -6,7 +6,7 @@ import { Text } from './Text';
 /** Columns of figures. `rows` are {cells, isFaint}; a screen reader hears each with its headings. */
 export function FigureTable({ headings, rows, testID }) {
   const styles = useStyles();
-  const cellStyle = column => (column === headings.length - 1 ? styles.lastCell : styles.cell);
+  const cellStyle = column => (column === 1 ? styles.wideCell : styles.cell);
   return (
     <View testID={testID}>
       <Row align="bottom" style={[styles.line, styles.headings]} aria-hidden>
@@ -42,6 +42,6 @@ export function FigureTable({ headings, rows, testID }) {
 const useStyles = themedStyles(colors => ({
   line: { paddingVertical: 6, borderBottomWidth: 1, borderColor: colors.rule },
   headings: { borderColor: colors.edge },
-  cell: { flex: 3, textAlign: 'right' },
-  lastCell: { flex: 2, textAlign: 'right' },
+  cell: { flex: 5, textAlign: 'right' },
+  wideCell: { flex: 9, textAlign: 'right' },
 }));

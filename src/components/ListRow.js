@@ -7,10 +7,20 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A ruled row that can be tapped. `aside` stands inside the target, `actions` beside it. */
-export function ListRow({ title, detail, icon, iconTone, aside, actions, children, ...props }) {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  iconTone,
+  aside,
+  actions,
+  style,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Touchable style={styles.target} {...props}>
         {icon && <Icon name={icon} tone={iconTone} />}
         <Column>

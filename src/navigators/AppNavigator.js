@@ -12,8 +12,11 @@ import { RootStack } from './RootStack';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
-/** `resumedId()` names the exposure to open at once, unless a link has already opened one. */
-export function AppNavigator({ resumedId, followsLinks }) {
+/**
+ * `resumedId()` names the exposure to open at once, unless a link has already opened one.
+ * After a screen has failed, the app starts from the Calculator and does not reopen it.
+ */
+export function AppNavigator({ resumedId, isRecovering }) {
   const { alerts } = useAdapters();
   const { paper } = useColors();
   const navigation = useNavigationContainerRef();
@@ -25,17 +28,17 @@ export function AppNavigator({ resumedId, followsLinks }) {
 
   useEffect(() => {
     if (!isReady) return undefined;
-    const id = resumedId();
+    const id = !isRecovering && resumedId();
     if (id && navigation.getCurrentRoute().name !== ROUTES.timer) openTimer(navigation, id);
     return alerts.onOpen(tappedId => tappedId && openTimer(navigation, tappedId));
-  }, [isReady, alerts, navigation, resumedId]);
+  }, [isReady, alerts, navigation, resumedId, isRecovering]);
 
   return (
     <NavigationContainer
       ref={navigation}
       theme={theme}
       linking={linking}
-      initialState={followsLinks ? undefined : { routes: [{ name: ROUTES.calculator }] }}
+      initialState={isRecovering ? { routes: [{ name: ROUTES.calculator }] } : undefined}
       documentTitle={KEEP_PAGE_TITLE}
       onReady={() => setIsReady(true)}
     >

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Icon } from '../components/Icon';
 import { Column } from '../components/Row';
@@ -9,7 +10,8 @@ import { counter } from '../contexts/locale/quantities';
 import { GAP, MARGIN } from '../contexts/theme/metrics';
 import { themedStyles } from '../contexts/theme/ThemeContext';
 import { useNow } from '../contexts/useNow';
-import { countersAt } from '../redux/photography';
+import { selectExposure } from '../redux/exposures/slice';
+import { countersAt, ranOut } from '../redux/photography';
 import { selectQueuedFrame, selectRunningExposure } from '../redux/timer/slice';
 import { openTimer, ROUTES } from '../screens/routes';
 
@@ -21,34 +23,60 @@ function Remaining({ exposure }) {
   );
 }
 
-/** Leads back to the running exposure or, failing that, to a bracket with frames left. */
-export function RunningBar({ current, navigation }) {
-  const locale = useLocale();
-  const styles = useStyles();
+/** The running exposure or, if it ran out while another screen was in view, that one. */
+function useFollowedExposure(isTimerInView) {
   const running = useSelector(selectRunningExposure);
-  const queued = useSelector(selectQueuedFrame);
-  const isShown = current !== ROUTES.timer && (running || (queued && current !== ROUTES.bracket));
-  if (!isShown) return null;
+  const [followedId, setFollowedId] = useState(null);
+  const wantedId = isTimerInView ? null : (running?.id ?? followedId);
+  if (wantedId !== followedId) setFollowedId(wantedId);
+  const followed = useSelector(state => wantedId && selectExposure(state, wantedId));
+  return followed && (followed === running || ranOut(followed)) ? followed : null;
+}
+
+function Bar({ icon, title, shot, children, onPress }) {
+  const locale = useLocale();
   return (
-    <Touchable
-      style={styles.bar}
-      testID="running-bar"
-      onPress={() =>
-        running ? openTimer(navigation, running.id) : navigation.navigate(ROUTES.bracket)
-      }
-    >
-      <Icon name={running ? 'record-circle-outline' : 'layers-triple-outline'} tone="accent" />
+    <Touchable style={useStyles().bar} testID="running-bar" onPress={onPress}>
+      <Icon name={icon} tone="accent" />
       <Column>
         <Text variant="strong" inBar numberOfLines={1}>
-          {locale.t(running ? 'timer.phase.running' : 'bracket.underWay')}
+          {locale.t(title)}
         </Text>
         <Text variant="small" tone="faint" inBar numberOfLines={1}>
-          {describeShot(locale, running ?? queued)}
+          {describeShot(locale, shot)}
         </Text>
       </Column>
-      {running && <Remaining exposure={running} />}
+      {children}
       <Icon name="chevron-right" tone="faint" />
     </Touchable>
+  );
+}
+
+/** Leads back to the exposure under way or, failing that, to a bracket with frames left. */
+export function RunningBar({ current, navigation }) {
+  const exposure = useFollowedExposure(current === ROUTES.timer);
+  const queued = useSelector(selectQueuedFrame);
+  if (exposure) {
+    const isRunning = exposure.state === 'running';
+    return (
+      <Bar
+        icon={isRunning ? 'record-circle-outline' : 'alarm'}
+        title={isRunning ? 'timer.phase.running' : 'timer.phase.ranOut'}
+        shot={exposure}
+        onPress={() => openTimer(navigation, exposure.id)}
+      >
+        {isRunning && <Remaining exposure={exposure} />}
+      </Bar>
+    );
+  }
+  if (!queued || [ROUTES.timer, ROUTES.bracket].includes(current)) return null;
+  return (
+    <Bar
+      icon="layers-triple-outline"
+      title="bracket.underWay"
+      shot={queued}
+      onPress={() => navigation.navigate(ROUTES.bracket, undefined, { pop: true })}
+    />
   );
 }
 

@@ -11,7 +11,7 @@ import {
 } from '../../redux/photography';
 
 const INSET = { left: 54, right: 12, top: 8, bottom: 22 };
-const TICK_ROOM = { x: 50, y: 20 };
+const TICK_ROOM = { x: 36, y: 20 };
 const TICKS_SEC = [1e-3, 0.01, 0.1, 1, 10, MINUTE, 10 * MINUTE, HOUR, 6 * HOUR, DAY, 7 * DAY];
 const POINT_RADIUS = 3;
 const JUST_ABOVE = 1 + 1e-9;

@@ -14,6 +14,7 @@ import { Column, Row } from '../Row';
 import { Section } from '../Section';
 
 const COMMON_STOPS = [3, 6, 10];
+const SNUG = { paddingHorizontal: 4 };
 
 function Filter({ filter, entry, position, onChange, onRemove }) {
   const { t, format } = useLocale();
@@ -81,11 +82,12 @@ export const NdStack = memo(function Stack({ number, filters, entries }) {
             <Button
               key={stops}
               grow
+              style={SNUG}
               label={format.stops(stops)}
               onPress={() => add(String(stops), 'stops')}
             />
           ))}
-          <Button grow icon="plus" label={t('nd.other')} onPress={() => add('', lastUnit)} />
+          <Button grow style={SNUG} label={t('nd.other')} onPress={() => add('', lastUnit)} />
         </Row>
       )}
     </Section>

@@ -1,7 +1,13 @@
 import { View } from 'react-native';
+import { joinFacts } from '../../contexts/locale/describe';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { MARGIN } from '../../contexts/theme/metrics';
-import { isTimed, nearestMarkedSpeed, reciprocityStops } from '../../redux/photography';
+import {
+  bellowsFactor,
+  isTimed,
+  nearestMarkedSpeed,
+  reciprocityStops,
+} from '../../redux/photography';
 import { FittedFigure } from '../FittedFigure';
 import { Note } from '../Note';
 import { Row } from '../Row';
@@ -10,10 +16,13 @@ import { Text } from '../Text';
 import { Warnings } from './Warnings';
 
 const FIGURE_SIZE = 38;
-const FIGURE_LINE = { justifyContent: 'space-between' };
+const FIGURE_LINE = { justifyContent: 'space-between', rowGap: 0 };
 const SECONDS_WIDTH = 96;
 
-/** The corrected time in the footer; without a result, `prompt` says what is missing. */
+/**
+ * The corrected time, with any ND or bellows that has scrolled out of sight but still counts.
+ * Without a result, `prompt` says what is missing.
+ */
 export function ResultReadout({ result, prompt, testID }) {
   const { t, format } = useLocale();
   const lineWidth = usePageWidth();
@@ -22,13 +31,17 @@ export function ResultReadout({ result, prompt, testID }) {
   const inUnits = correctedSec && format.inUnits(correctedSec);
   return (
     <View aria-live="polite">
-      <Row style={FIGURE_LINE}>
+      <Row wrap style={FIGURE_LINE}>
         <Text variant="small" tone="faint" inBar>
-          {correctedSec ? t('result.corrected') : prompt}
+          {correctedSec ? t('working.corrected') : prompt}
         </Text>
         {correctedSec && (
-          <Text variant="smallFigure" tone="faint" inBar>
-            {format.stops(reciprocityStops(result))}
+          <Text variant="small" tone="faint" inBar>
+            {joinFacts(
+              result.ndStops > 0 && `ND ${format.signed(result.ndStops)}`,
+              result.bellows?.extensionMm > 0 && format.factor(bellowsFactor(result.bellows)),
+              t('result.reciprocity', { stops: format.stops(reciprocityStops(result)) }),
+            )}
           </Text>
         )}
       </Row>

@@ -7,8 +7,13 @@ import { durationToText, HOUR, MARKED_SPEEDS, MINUTE } from '../../redux/photogr
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const MARK_WIDTH = 52;
-const FIRST_IN_VIEW = MARKED_SPEEDS.indexOf(1);
+const widthOf = seconds => (seconds < 1 / 100 ? 64 : 52);
+
+// The strip opens on 1 s to 30 s, where reciprocity begins, with the next mark peeping in.
+const OPENING_OFFSET = MARKED_SPEEDS.filter(seconds => seconds < 1).reduce(
+  (sum, seconds) => sum + widthOf(seconds),
+  -8,
+);
 
 function markOf(seconds, language) {
   if (seconds < MINUTE) return { figure: durationToText(seconds, language), unit: 's' };
@@ -30,10 +35,7 @@ const Mark = memo(function SpeedMark({ seconds, isChosen, width, onChoose }) {
       onPress={() => onChoose(unit === 's' ? figure : `${figure} ${unit}`)}
     >
       <View style={styles.tick} />
-      <Text
-        variant={figure.length > 4 ? 'smallFigure' : 'figure'}
-        tone={isChosen ? 'paper' : 'ink'}
-      >
+      <Text variant="figure" tone={isChosen ? 'paper' : 'ink'}>
         {figure}
       </Text>
       <Text variant="small" tone={isChosen ? 'paper' : 'faint'}>
@@ -49,12 +51,12 @@ export const SpeedStrip = memo(function Strip({ chosenSec, onChoose }) {
   const styles = useStyles();
   const scroller = useRef(null);
   const isPlaced = useRef(false);
-  const width = MARK_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const scale = Math.max(1, useWindowDimensions().fontScale);
 
-  function place() {
-    if (isPlaced.current) return;
+  function place(contentWidth) {
+    if (isPlaced.current || !contentWidth) return;
     isPlaced.current = true;
-    scroller.current.scrollTo({ x: (FIRST_IN_VIEW - 0.45) * width, animated: false });
+    scroller.current.scrollTo({ x: OPENING_OFFSET * scale, animated: false });
   }
 
   return (
@@ -73,7 +75,7 @@ export const SpeedStrip = memo(function Strip({ chosenSec, onChoose }) {
           key={seconds}
           seconds={seconds}
           isChosen={seconds === chosenSec}
-          width={width}
+          width={widthOf(seconds) * scale}
           onChoose={onChoose}
         />
       ))}

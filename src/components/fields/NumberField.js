@@ -1,9 +1,12 @@
 import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
 import { afterKey } from './keys';
 import { useFieldFocus } from './useFieldFocus';
+
+const IS_WEB = Platform.OS === 'web';
 
 /** An input that the app's keypad types into. As on a calculator, the first key starts afresh. */
 export function KeypadInput({ keys = 'number', value, onChangeText, ...props }) {
@@ -21,6 +24,8 @@ export function KeypadInput({ keys = 'number', value, onChangeText, ...props }) 
 
   function startEntry() {
     lastTyped.current = null;
+    // The browser's selectTextOnFocus comes a moment late, and could swallow a first digit.
+    if (IS_WEB) input.current?.select();
     activate();
   }
 
@@ -30,7 +35,7 @@ export function KeypadInput({ keys = 'number', value, onChangeText, ...props }) 
       look="figure"
       inputMode="none"
       showSoftInputOnFocus={false}
-      selectTextOnFocus
+      selectTextOnFocus={!IS_WEB}
       autoCorrect={false}
       isActive={isActive}
       value={value}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { GAP, MARGIN } from '../../contexts/theme/metrics';
 import { themedStyles } from '../../contexts/theme/ThemeContext';
 import { Keypad } from '../fields/Keypad';
@@ -25,6 +25,16 @@ function useActiveField(isFocused) {
   useEffect(() => {
     if (!isFocused) finishEntry();
   }, [isFocused, finishEntry]);
+
+  // Android's Back closes a keyboard before it leaves the screen, and so it does the keypad.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !field?.keys) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      finishEntry();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [field, finishEntry]);
 
   return { field, setField, finishEntry };
 }

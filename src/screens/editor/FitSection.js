@@ -8,14 +8,13 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { useNotify } from '../../contexts/NoticeContext';
-import { powerDraft } from '../../redux/films/draft/draft';
 import { fitPowerLaw, GOOD_FIT_STOPS } from '../../redux/photography';
 
 // More than these are listed on request: every keypress in the table moves all of them.
 const ALWAYS_LISTED = 12;
 
 function Fit({ lut, freeThreshold, edit }) {
-  const { t, format, language } = useLocale();
+  const { t, format } = useLocale();
   const notify = useNotify();
   const [listedLut, setListedLut] = useState(null);
   const { curve, errors, worstStops } = fitPowerLaw(lut, { freeThreshold });
@@ -25,8 +24,7 @@ function Fit({ lut, freeThreshold, edit }) {
   });
 
   function adopt() {
-    const power = powerDraft({ ...curve, threshold: curve.thresholdSec }, language);
-    edit.stock({ model: 'power', power });
+    edit.adoptFit({ curve, lut });
     notify({ text: t('fit.adopted') });
   }
 

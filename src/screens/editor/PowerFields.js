@@ -3,7 +3,6 @@ import { Button } from '../../components/Button';
 import { Choice } from '../../components/fields/Choice';
 import { Fault } from '../../components/fields/FieldFrame';
 import { DurationField, NumberField } from '../../components/fields/NumberField';
-import { Note } from '../../components/Note';
 import { Column, Row } from '../../components/Row';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { BLANK } from '../../redux/entry/fields';
@@ -83,7 +82,6 @@ export const PowerFields = memo(function Power({ power, read, onChange }) {
           onChange={smooth => onChange({ smooth })}
         />
       )}
-      {read.curve?.model === 'none' && <Note text={t('power.noCurveYet')} />}
       <OneResult thresholdSec={thresholdSec} smooth={power.smooth} onUse={onChange} />
     </>
   );

@@ -33,7 +33,7 @@ const ModelChoice = memo(function Models({ model, edit }) {
         testID: `stock-model-${value}`,
       }))}
       value={model}
-      onChange={chosen => edit.stock({ model: chosen })}
+      onChange={edit.model}
     />
   );
 });
@@ -96,6 +96,7 @@ export function StockEditorScreen({ navigation, route }) {
         ) : (
           <PowerFields power={draft.power} read={read.power} onChange={edit.power} />
         )}
+        {curve?.model === 'none' && <Note text={t('editor.noCurveYet')} />}
       </Section>
       <CurveView number={2} curve={curve} {...overlay} />
       {isTable && <RowsSection number={3} table={draft.table} read={read.table} edit={edit} />}

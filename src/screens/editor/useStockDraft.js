@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useLocale } from '../../contexts/locale/LocaleContext';
-import { copyOf, draftOf, withPaste, withRows } from '../../redux/films/draft/draft';
+import { copyOf, draftOf, withFit, withPaste, withRows } from '../../redux/films/draft/draft';
 import { readPower, readTable } from '../../redux/films/draft/readCurve';
 import { readDetails } from '../../redux/films/draft/readStock';
 import { selectFilm } from '../../redux/films/slice';
@@ -24,11 +24,12 @@ export function useStockDraft({ id, copyId }) {
     const part = name => changes =>
       setDraft(old => ({ ...old, [name]: { ...old[name], ...changes } }));
     return {
-      stock: changes => setDraft(old => ({ ...old, ...changes })),
+      model: model => setDraft(old => (old.model === model ? old : { ...old, model })),
       details: part('details'),
       power: part('power'),
       table: part('table'),
       rows: change => setDraft(old => withRows(old, change(old.table.rows))),
+      adoptFit: fit => setDraft(old => withFit(old, fit, language)),
       paste: paste => setDraft(old => withPaste(old, paste, language)),
     };
   }, [language]);

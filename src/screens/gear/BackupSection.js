@@ -25,6 +25,7 @@ export function BackupSection({ number }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const [outcome, setOutcome] = useState(null);
+  const isBusy = outcome?.isPending;
   const run = command => async () => {
     setOutcome({ isPending: true });
     setOutcome(await dispatch(command()));
@@ -40,6 +41,7 @@ export function BackupSection({ number }) {
           grow
           icon="export-variant"
           label={t('backup.export')}
+          disabled={isBusy}
           onPress={run(exportBackup)}
           testID="backup-export"
         />
@@ -47,6 +49,7 @@ export function BackupSection({ number }) {
           grow
           icon="import"
           label={t('backup.import')}
+          disabled={isBusy}
           onPress={run(importBackup)}
           testID="backup-import"
         />

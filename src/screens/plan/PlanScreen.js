@@ -11,6 +11,7 @@ import { Column, Row } from '../../components/Row';
 import { joinFacts } from '../../contexts/locale/describe';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { useSessionActions } from '../../contexts/session/SessionContext';
+import { themedStyles } from '../../contexts/theme/ThemeContext';
 import { selectFilm } from '../../redux/films/slice';
 import { movePlanItem, selectPlanProgress } from '../../redux/plan/slice';
 import { openExposure, ROUTES } from '../routes';
@@ -20,6 +21,7 @@ import { useHistoryLoaded } from '../shared/useHistoryLoaded';
 function PlanRow({ item, status, exposures, isOpen, onToggle, isFirst, isLast, navigation }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
+  const styles = useStyles();
   const { linkPlanItem } = useSessionActions();
   const film = useSelector(state => selectFilm(state, item.filmId));
   const move = (icon, label, places, disabled) => (
@@ -37,14 +39,15 @@ function PlanRow({ item, status, exposures, isOpen, onToggle, isFirst, isLast, n
   }
 
   return (
-    <View testID="plan-row">
+    <View style={styles.item} testID="plan-row">
       <ListRow
+        style={styles.title}
         title={item.title}
         detail={joinFacts(film?.name, item.note)}
         aside={status && <Badge status={status} />}
         onPress={() => navigation.navigate(ROUTES.planItem, { id: item.id })}
       />
-      <Row wrap>
+      <Row wrap style={styles.actions}>
         <Button kind="plain" icon="camera-outline" label={t('plan.shoot')} onPress={shoot} />
         {exposures.length > 0 && (
           <Button
@@ -121,3 +124,9 @@ export function PlanScreen({ navigation }) {
     </TabScreen>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  item: { borderBottomWidth: 1, borderColor: colors.rule },
+  title: { borderBottomWidth: 0 },
+  actions: { marginHorizontal: -12 },
+}));

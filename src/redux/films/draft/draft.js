@@ -1,5 +1,11 @@
 import { numberText } from '../../entry/recordForms';
-import { durationToText, MIN_ROWS, parseTable, uncorrectedUpTo } from '../../photography';
+import {
+  DEFAULT_THRESHOLD_SEC,
+  durationToText,
+  MIN_ROWS,
+  parseTable,
+  uncorrectedUpTo,
+} from '../../photography';
 import { blankRow, rowOf } from './rows';
 
 // A draft is a custom stock as it stands in the editor, with the entries of both models as text.
@@ -11,7 +17,7 @@ const BLANK_STOCK = { name: '', maker: '', type: 'bw', model: 'power', lut: [] }
 const asText = (toText, entry, language) =>
   typeof entry === 'number' ? toText(entry, language) : (entry ?? '');
 
-export const powerDraft = ({ exponent, threshold, smooth = null }, language) => ({
+const powerDraft = ({ exponent, threshold, smooth = null }, language) => ({
   exponent: asText(numberText, exponent, language),
   threshold: asText(durationToText, threshold, language),
   smooth,
@@ -28,7 +34,9 @@ function tableDraft({ rows = [], threshold }, language) {
 function entriesInUse(stock) {
   const { model, exponent, thresholdSec, lut } = stock;
   if (model === 'power' && exponent) {
-    return { power: { exponent, threshold: thresholdSec, smooth: Boolean(stock.smooth) } };
+    // Up to a 1 s threshold the form has not been asked for, so raising it must still ask.
+    const smooth = stock.smooth ?? (thresholdSec > DEFAULT_THRESHOLD_SEC ? false : null);
+    return { power: { exponent, threshold: thresholdSec, smooth } };
   }
   if (model === 'lut') {
     const isAnchored = lut[0].corrected === lut[0].metered;
@@ -77,6 +85,17 @@ export function withPaste(draft, { text, answers }, language) {
     paste: { text: keptText, answers, result, rowsBefore: result ? rowsBefore : null },
   };
 }
+
+/** The fit takes over from the table, whose last row becomes the tested range if none is given. */
+export const withFit = (draft, { curve, lut }, language) => ({
+  ...draft,
+  model: 'power',
+  power: powerDraft({ ...curve, threshold: curve.thresholdSec }, language),
+  details: {
+    ...draft.details,
+    testedUpTo: draft.details.testedUpTo || durationToText(lut.at(-1).metered, language),
+  },
+});
 
 /** Once pasted rows are edited, they are the ones that a later paste must be able to give back. */
 export const withRows = (draft, rows) => ({
