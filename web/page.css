@@ -54,6 +54,6 @@ body {
   background: var(--accent);
 }
 
-:focus-visible {
+:focus-visible:not(input, textarea) {
   outline: 2px solid var(--accent);
 }

@@ -8,3 +8,6 @@ jest.mock(
 
 // Hermes has no plural rules, so nothing may depend on them.
 delete Intl.PluralRules;
+
+// The stack navigator touches a deprecated module on import, which is no news to any test.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));

@@ -20,10 +20,10 @@ const STROKES = {
 
 const KEYS = { columnGap: 14, rowGap: 0 };
 
-function Line({ kind, d }) {
+function Line({ kind, d, testID }) {
   const { tone, ...stroke } = STROKES[kind];
   const color = useColors()[tone];
-  return d ? <Path d={d} fill="none" stroke={color} {...stroke} testID={`graph-${kind}`} /> : null;
+  return d ? <Path d={d} fill="none" stroke={color} {...stroke} testID={testID} /> : null;
 }
 
 const Key = memo(function LineKey({ kind, label }) {
@@ -78,7 +78,7 @@ export const CurveGraph = memo(function Graph({ curve, overlay, triedSec }) {
       <Svg width={width} height={HEIGHT}>
         <Axes {...graph} />
         {['diagonal', 'overlay', 'extrapolated', 'known'].map(kind => (
-          <Line key={kind} kind={kind} d={graph[kind]} />
+          <Line key={kind} kind={kind} d={graph[kind]} testID={`graph-${kind}`} />
         ))}
         {Boolean(graph.points) && <Path d={graph.points} fill={colors.ink} />}
         {graph.tried && (

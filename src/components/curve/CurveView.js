@@ -41,7 +41,7 @@ export const CurveView = memo(function View({
             {t('result.corrected')}
           </Text>
           <Text variant="figure" tone={result ? 'accent' : 'faint'} testID="try-result">
-            {result ? format.bothWays(result.correctedSec) : '–'}
+            {result ? format.bothWays(result.correctedSec, '\n') : '–'}
           </Text>
           {result && (
             <Text variant="smallFigure" tone="faint">

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { RADIUS } from '../../contexts/theme/metrics';
 import { themedStyles } from '../../contexts/theme/ThemeContext';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
@@ -23,9 +25,14 @@ export function Choice({ label, hideLabel, options, value, onChange, stacked = f
               testID={option.testID}
               onPress={() => onChange(option.value)}
             >
-              <Text variant={isChosen ? 'strong' : 'body'} tone={tone}>
-                {option.label}
-              </Text>
+              <Row>
+                {stacked && (
+                  <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} tone={tone} />
+                )}
+                <Text variant={isChosen ? 'strong' : 'body'} tone={tone}>
+                  {option.label}
+                </Text>
+              </Row>
               {option.detail && (
                 <Text variant="smallFigure" tone={tone}>
                   {option.detail}

@@ -40,7 +40,7 @@ export const Header = memo(function ScreenHeader({ title, subtitle, onGear }) {
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="small" tone="faint" inBar numberOfLines={1}>
+          <Text variant="small" tone="faint" inBar numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -1,10 +1,15 @@
 import i18next from 'i18next';
 import { dateFormats } from './dates';
+import de from './messages/de.json';
 import en from './messages/en.json';
+import fr from './messages/fr.json';
+import ja from './messages/ja.json';
+import zhHans from './messages/zh-Hans.json';
+import zhHant from './messages/zh-Hant.json';
 import { quantityFormats } from './quantities';
 import { systemLanguage } from './systemLanguage';
 
-const MESSAGES = { en };
+const MESSAGES = { en, de, fr, ja, 'zh-Hans': zhHans, 'zh-Hant': zhHant };
 
 export const i18n = i18next.createInstance({
   resources: Object.fromEntries(

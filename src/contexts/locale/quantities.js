@@ -84,7 +84,10 @@ export function quantityFormats(language, t) {
         ? withUnit('s', number(value, 3))
         : duration(value, 3),
     inUnits,
-    bothWays: value => (inUnits(value) ? `${inUnits(value)} (${seconds(value)})` : seconds(value)),
+    bothWays(value, between = ' ') {
+      const units = inUnits(value);
+      return units ? `${units}${between}(${seconds(value)})` : seconds(value);
+    },
     stops(value, digits = 1) {
       const size = Math.abs(roundTo(value, digits));
       // French counts anything under two as singular.

@@ -67,7 +67,8 @@ const mapValue = (entry, convert) =>
 export function readLength(text, language, unit) {
   const max = Math.round(MAX_LENGTH_MM / MM_PER_UNIT[unit]);
   const entry = numberReader(0, max, { grouping: unit === 'mm' })(text, language);
-  return mapValue(entry, length => length * MM_PER_UNIT[unit]);
+  // In floating point 6 in is a hair under 152.4 mm, which would be a draw too short for that lens.
+  return mapValue(entry, length => Number((length * MM_PER_UNIT[unit]).toPrecision(12)));
 }
 
 /** In stops. */

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { TimerRing } from '../../components/exposure/TimerRing';
 import { FittedFigure } from '../../components/FittedFigure';
@@ -15,11 +16,16 @@ const RESERVED_HEIGHT = 330;
 const BANNER_HEIGHT = 86;
 const SIZE = { min: 190, max: 340 };
 
-/** The ring around one large figure and one small: {label, text, testID}. */
-function Dial({ progress, large, small }) {
+function useLargestDial() {
   const hasBanner = Boolean(useSelector(selectAlertProblem));
-  const room = useWindowDimensions().height - RESERVED_HEIGHT - (hasBanner ? BANNER_HEIGHT : 0);
-  const size = Math.min(usePageWidth(), SIZE.max, Math.max(SIZE.min, room));
+  const { top, bottom } = useSafeAreaInsets();
+  const taken = top + bottom + RESERVED_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0);
+  const room = useWindowDimensions().height - taken;
+  return Math.min(usePageWidth(), SIZE.max, Math.max(SIZE.min, room));
+}
+
+/** The ring around one large figure and one small: {label, text, testID}. */
+function Dial({ size, progress, large, small }) {
   const figure = ({ label, text, testID }, share, tone) => (
     <View accessible style={styles.figure}>
       <Text variant="small" tone="faint" inBar>
@@ -58,7 +64,7 @@ export function CountdownDial({ exposure, isLeadIn }) {
       : countersAt(exposure, now);
   const { elapsed, remaining } = useCounterFigures(counters);
   const progress = counters.elapsedSec / (counters.elapsedSec + counters.remainingSec);
-  return <Dial progress={progress} large={remaining} small={elapsed} />;
+  return <Dial size={useLargestDial()} progress={progress} large={remaining} small={elapsed} />;
 }
 
 export function EndedDial({ exposure }) {
@@ -68,7 +74,7 @@ export function EndedDial({ exposure }) {
     remainingSec: Math.max(0, Math.round(targetSec(exposure)) - Math.round(openSec)),
   });
   const progress = Math.min(1, openSec / targetSec(exposure));
-  return <Dial progress={progress} large={elapsed} small={remaining} />;
+  return <Dial size={SIZE.min} progress={progress} large={elapsed} small={remaining} />;
 }
 
 /** Counts on from the end until the real closing time is logged. */

@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import { asFile, drive } from '../support/driver';
+import { expect, test } from './fixtures';
+
+const FORMAT_1 = readFileSync('tests/fixtures/format-1/backup.json', 'utf8');
+
+async function exported(page, app) {
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap('backup-export')]);
+  return JSON.parse(readFileSync(await download.path(), 'utf8'));
+}
+
+const byId = records => Object.fromEntries(records.map(record => [record.id, record]));
+
+test('a backup re-saved by an editor imports, and downloads again whole', async ({ page, app }) => {
+  const original = JSON.parse(FORMAT_1);
+  const resaved = `\ufeff${JSON.stringify(original, null, 4).replaceAll('\n', '\r\n')}`;
+  await page.goto('/');
+  await app.importBackup(asFile(resaved));
+  // The backup brings its language with it.
+  await expect(app.id('backup-outcome')).toContainText('Hinzugefügt: 52');
+  await page.goto('/gear');
+  const copy = await exported(page, app);
+  const ranOut = one => ({ ...one, state: 'finished', endedAt: one.endAt });
+  original.exposures = original.exposures.map(one => (one.state === 'running' ? ranOut(one) : one));
+  for (const list of ['films', 'cameras', 'lenses', 'plan', 'exposures']) {
+    expect(byId(copy[list])).toEqual(byId(original[list]));
+  }
+});
+
+test('a truncated backup is refused with its cause', async ({ page, app }) => {
+  await page.goto('/');
+  await app.importBackup(asFile(FORMAT_1.slice(0, 2000)));
+  await expect(page.getByText('cut short')).toBeVisible();
+  await expect(page.getByText('Add a camera to remember it')).toBeVisible();
+});
+
+test('10,000 exposures survive a reload, with few rows mounted', async ({ page, app }) => {
+  const backup = JSON.parse(FORMAT_1);
+  const ended = backup.exposures.filter(({ endedAt }) => endedAt);
+  const exposures = Array.from({ length: 10000 }, (_, at) => ({
+    ...ended[at % ended.length],
+    id: `e${at}`,
+  }));
+  const settings = { ...backup.settings, language: 'en' };
+  await page.goto('/');
+  await app.importBackup(asFile(JSON.stringify({ ...backup, settings, exposures })));
+  await expect(app.id('backup-outcome')).toContainText('Added: 10,0');
+  await page.goto('/history');
+  await app.id('history-row').first().hover();
+  await page.mouse.wheel(0, 200000);
+  await app.tapNamed('Delete all');
+  await expect(app.id('dialog')).toContainText('10,000');
+  expect(await page.getByTestId('history-row').count()).toBeLessThan(60);
+});
+
+test("two tabs keep each other's records", async ({ page, app, context }) => {
+  const otherPage = await context.newPage();
+  const other = drive(otherPage);
+  await page.goto('/plan');
+  await otherPage.goto('/plan');
+  await app.addPlanItem('Weir');
+  await other.addPlanItem('Mill');
+  await app.addPlanItem('Pier');
+  await expect(other.id('plan-row')).toHaveCount(3);
+  await page.reload();
+  await expect(app.id('plan-row')).toHaveText([/Weir/, /Mill/, /Pier/]);
+});
