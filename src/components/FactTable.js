@@ -1,35 +1,36 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../contexts/theme/ThemeContext';
 import { Row } from './Row';
 import { Text } from './Text';
 
-/** Ruled lines of {label, value, note, testID, isResult, isWords}. Falsy facts are left out. */
-export function FactTable({ facts }) {
+const Fact = memo(function FactLine({ label, value, note, testID, isResult, isWords }) {
   const styles = useStyles();
   return (
-    <View>
-      {facts.filter(Boolean).map(({ label, value, note, testID, isResult, isWords }) => (
-        <Row key={label} wrap accessible style={styles.line}>
-          <Text variant={isResult ? 'strong' : 'body'} tone={isResult ? 'ink' : 'faint'}>
-            {label}
-          </Text>
-          {Boolean(note) && (
-            <Text variant="smallFigure" tone="faint">
-              {note}
-            </Text>
-          )}
-          <Text
-            variant={isWords ? 'body' : 'figure'}
-            tone={isResult ? 'accent' : 'ink'}
-            style={styles.value}
-            testID={testID}
-          >
-            {value}
-          </Text>
-        </Row>
-      ))}
-    </View>
+    <Row wrap accessible style={styles.line}>
+      <Text variant={isResult ? 'strong' : 'body'} tone={isResult ? 'ink' : 'faint'}>
+        {label}
+      </Text>
+      {Boolean(note) && (
+        <Text variant="smallFigure" tone="faint">
+          {note}
+        </Text>
+      )}
+      <Text
+        variant={isWords ? 'body' : 'figure'}
+        tone={isResult ? 'accent' : 'ink'}
+        style={styles.value}
+        testID={testID}
+      >
+        {value}
+      </Text>
+    </Row>
   );
+});
+
+/** Ruled lines of facts; a falsy one is left out. */
+export function FactTable({ facts }) {
+  return <View>{facts.map((fact, at) => (fact ? <Fact key={at} {...fact} /> : null))}</View>;
 }
 
 const useStyles = themedStyles(colors => ({

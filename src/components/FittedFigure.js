@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from './Text';
 
 const MONO_EM = 0.6;
@@ -7,7 +8,7 @@ const widthInEm = text =>
   [...text].reduce((sum, character) => sum + (WIDE_CHARACTER.test(character) ? 1 : MONO_EM), 0);
 
 /** A large figure on one line, as near to `size` as `width` allows. */
-export function FittedFigure({ size, width, style, children, ...props }) {
+export const FittedFigure = memo(function Figure({ size, width, style, children, ...props }) {
   const fontSize = Math.min(size, Math.floor(width / widthInEm(children)));
   return (
     <Text
@@ -19,4 +20,4 @@ export function FittedFigure({ size, width, style, children, ...props }) {
       {children}
     </Text>
   );
-}
+});

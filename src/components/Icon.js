@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
 import { useColors } from '../contexts/theme/ThemeContext';
 
-export function Icon({ name, tone = 'ink', size = 22 }) {
+export const Icon = memo(function Glyph({ name, tone = 'ink', size = 22 }) {
   return <MaterialDesignIcons name={name} size={size} color={useColors()[tone]} aria-hidden />;
-}
+});

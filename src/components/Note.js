@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../contexts/theme/metrics';
 import { Icon } from './Icon';
@@ -7,7 +8,7 @@ import { Text } from './Text';
 const ICONS = { faint: 'information-outline', caution: 'alert-outline', fault: 'alert-circle' };
 
 /** A remark, a warning or a fault. Its icon tells which, also in red mode. */
-export function Note({ tone = 'faint', text, inBar, children, ...props }) {
+export const Note = memo(function IconNote({ tone = 'faint', text, inBar, children, ...props }) {
   return (
     <Row align="top" role={tone === 'fault' ? 'alert' : undefined} {...props}>
       <Icon name={ICONS[tone]} tone={tone} size={18} />
@@ -19,6 +20,6 @@ export function Note({ tone = 'faint', text, inBar, children, ...props }) {
       </Column>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ body: { gap: GAP } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { BAR_FONT_SCALE, FONTS } from '../contexts/theme/metrics';
 import { themedStyles } from '../contexts/theme/ThemeContext';
@@ -20,7 +21,13 @@ const useTones = themedStyles(colors =>
 );
 
 /** `tone` names a colour of the palette. `inBar` is for text in a bar that never scrolls. */
-export function Text({ variant = 'body', tone = 'ink', inBar = false, style, ...props }) {
+export const Text = memo(function StyledText({
+  variant = 'body',
+  tone = 'ink',
+  inBar = false,
+  style,
+  ...props
+}) {
   return (
     <NativeText
       maxFontSizeMultiplier={inBar ? BAR_FONT_SCALE : undefined}
@@ -28,4 +35,4 @@ export function Text({ variant = 'body', tone = 'ink', inBar = false, style, ...
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { useLocale } from '../../contexts/locale/LocaleContext';
@@ -7,16 +7,18 @@ import { useColors } from '../../contexts/theme/ThemeContext';
 import { Row } from '../Row';
 import { usePageWidth } from '../screen/usePageWidth';
 import { Text } from '../Text';
-import { graphGeometry } from './graphGeometry';
-
-const HEIGHT = 220;
+import { graphPaths } from './graphPaths';
+import { GRAPH_HEIGHT, graphRange, graphScales } from './graphScales';
 
 const STROKES = {
   known: { tone: 'accent', strokeWidth: 2.5 },
   extrapolated: { tone: 'accent', strokeWidth: 2, strokeDasharray: '6 5' },
+  points: { tone: 'ink', strokeWidth: 6, strokeLinecap: 'round' },
   overlay: { tone: 'ink', strokeWidth: 1.25 },
   diagonal: { tone: 'faint', strokeWidth: 1, strokeDasharray: '1 3' },
 };
+
+const DRAWING_ORDER = ['diagonal', 'overlay', 'extrapolated', 'known', 'points'];
 
 const KEYS = { columnGap: 14, rowGap: 0 };
 
@@ -39,7 +41,8 @@ const Key = memo(function LineKey({ kind, label }) {
   );
 });
 
-function Axes({ frame: { left, right, top, bottom }, xTicks, yTicks }) {
+const Axes = memo(function Grid({ scales: { frame, xTicks, yTicks } }) {
+  const { left, right, top, bottom } = frame;
   const { format } = useLocale();
   const colors = useColors();
   const grid = [
@@ -62,25 +65,26 @@ function Axes({ frame: { left, right, top, bottom }, xTicks, yTicks }) {
       ))}
     </G>
   );
-}
+});
 
 /** Corrected against metered time on log-log axes, with `overlay` as a second film. */
 export const CurveGraph = memo(function Graph({ curve, overlay, triedSec }) {
   const { t } = useLocale();
   const colors = useColors();
   const width = usePageWidth();
-  const graph = graphGeometry({ curve, overlay, triedSec, width, height: HEIGHT });
+  const { low, high, top } = graphRange({ curve, overlay, triedSec });
+  const scales = useMemo(() => graphScales({ low, high, top }, width), [low, high, top, width]);
+  const graph = graphPaths({ curve, overlay, triedSec }, scales);
   return (
     <View accessible role="img" aria-label={t('graph.label')} testID="curve-graph">
       <Text variant="small" tone="faint">
         {t('graph.axes')}
       </Text>
-      <Svg width={width} height={HEIGHT}>
-        <Axes {...graph} />
-        {['diagonal', 'overlay', 'extrapolated', 'known'].map(kind => (
+      <Svg width={width} height={GRAPH_HEIGHT}>
+        <Axes scales={scales} />
+        {DRAWING_ORDER.map(kind => (
           <Line key={kind} kind={kind} d={graph[kind]} testID={`graph-${kind}`} />
         ))}
-        {Boolean(graph.points) && <Path d={graph.points} fill={colors.ink} />}
         {graph.tried && (
           <Circle
             cx={graph.tried[0]}

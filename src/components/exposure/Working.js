@@ -2,38 +2,30 @@ import { useLocale } from '../../contexts/locale/LocaleContext';
 import { bellowsFactor, reciprocityStops } from '../../redux/photography';
 import { FactTable } from '../FactTable';
 
-/** Metered → ND → bellows → adjusted → reciprocity → corrected, for a result or an exposure. */
-export function Working({ result, testPrefix = '' }) {
-  const { t, format } = useLocale();
-  const { meteredSec, ndStops, bellows, pinhole, adjustedSec, correctedSec } = result;
+const STEPS = ['metered', 'nd', 'bellows', 'adjusted', 'reciprocity', 'corrected'];
+
+function figuresOf(format, result) {
+  const { meteredSec, ndStops, bellows, adjustedSec, correctedSec } = result;
   const factor = bellows ? bellowsFactor(bellows) : 1;
-  const facts = [
-    {
-      label: t('working.metered'),
-      value: format.bothWays(meteredSec),
-      testID: `${testPrefix}metered-seconds`,
-    },
-    { label: t('working.nd'), value: format.stops(ndStops) },
-    !pinhole && {
-      label: t('working.bellows'),
-      note: format.factor(factor),
-      value: format.stops(Math.log2(factor)),
-    },
-    {
-      label: t('working.adjusted'),
-      note: format.inUnits(adjustedSec),
-      value: format.seconds(adjustedSec),
-      testID: `${testPrefix}adjusted-seconds`,
-    },
-    correctedSec && {
-      label: t('working.reciprocity'),
-      value: format.stops(reciprocityStops(result)),
-    },
-    correctedSec && {
-      label: t('working.corrected'),
-      value: format.bothWays(correctedSec),
-      isResult: true,
-    },
-  ];
+  return {
+    metered: { value: format.bothWays(meteredSec) },
+    nd: { value: format.stops(ndStops) },
+    bellows: { note: format.factor(factor), value: format.stops(Math.log2(factor)) },
+    adjusted: { note: format.inUnits(adjustedSec), value: format.seconds(adjustedSec) },
+    reciprocity: correctedSec && { value: format.stops(reciprocityStops(result)) },
+    corrected: correctedSec && { value: format.bothWays(correctedSec), isResult: true },
+  };
+}
+
+/** Each step from the reading to the film. The lines stay, blank, while there is no result. */
+export function Working({ result, isPinhole, testPrefix = '' }) {
+  const { t, format } = useLocale();
+  const figures = result ? figuresOf(format, result) : {};
+  const facts = STEPS.filter(step => !(isPinhole && step === 'bellows')).map(step => ({
+    label: t(`working.${step}`),
+    value: '–',
+    testID: ['metered', 'adjusted'].includes(step) ? `${testPrefix}${step}-seconds` : undefined,
+    ...figures[step],
+  }));
   return <FactTable facts={facts} />;
 }

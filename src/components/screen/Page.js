@@ -1,8 +1,11 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { MARGIN } from '../../contexts/theme/metrics';
 
 const ROOM_FOR_HINT = 44;
+
+// As a flex box, a browser's scroller lays out its whole content twice at every keypress.
+const SCROLLER_STYLE = Platform.select({ web: { display: 'block' } });
 
 /** Scrolls, and keeps the field being entered clear of the keypad or keyboard. */
 export function Page({ activeInput, children }) {
@@ -29,6 +32,7 @@ export function Page({ activeInput, children }) {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
+        style={SCROLLER_STYLE}
         contentContainerStyle={styles.content}
       >
         {children}

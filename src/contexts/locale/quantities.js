@@ -36,7 +36,15 @@ export function quantityFormats(language, t) {
     return formatters.get(key).format(value);
   }
 
-  const withUnit = (unit, value) => t(`unit.${unit}`, { value });
+  // A keypress formats dozens of quantities, so each unit's pattern is looked up only once.
+  const patterns = new Map();
+
+  function withUnit(unit, value) {
+    if (!patterns.has(unit)) patterns.set(unit, t(`unit.${unit}`, { value: '#' }).split('#'));
+    return patterns.get(unit).join(value);
+  }
+
+  const joiner = t('unit.joiner');
 
   function secondsFigure(value, digits = digitsFor(value)) {
     if (value >= SHORTEST_DECIMAL_SEC && value !== 1 / 2 && value !== 1 / 3) {
@@ -58,7 +66,7 @@ export function quantityFormats(language, t) {
     return Object.entries(split(rounded))
       .filter(([, amount]) => amount > 0)
       .map(([unit, amount]) => withUnit(unit, number(amount, digits)))
-      .join(t('unit.joiner'));
+      .join(joiner);
   }
 
   /** From a minute up a time is also shown in larger units; below that this is null. */

@@ -1,8 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { FONTS } from './metrics';
 import { PALETTES, selectPaletteName } from './palettes';
 
 const ThemeContext = createContext(PALETTES.dark);
@@ -19,13 +18,10 @@ export function themedStyles(stylesFor) {
   };
 }
 
-function paperTheme(colors, base) {
+function paperTheme(colors) {
   return {
-    ...base,
     roundness: 0.5,
-    fonts: configureFonts({ config: { fontFamily: FONTS.sans } }),
     colors: {
-      ...base.colors,
       primary: colors.accent,
       background: colors.paper,
       surface: colors.panel,
@@ -40,10 +36,7 @@ export function ThemeProvider({ children }) {
   const name = useSelector(selectPaletteName);
   const colors = PALETTES[name];
   const isLight = name === 'light';
-  const theme = useMemo(
-    () => paperTheme(colors, isLight ? MD3LightTheme : MD3DarkTheme),
-    [colors, isLight],
-  );
+  const theme = useMemo(() => paperTheme(colors), [colors]);
   return (
     <ThemeContext.Provider value={colors}>
       <StatusBar hidden={name === 'red'} barStyle={isLight ? 'dark-content' : 'light-content'} />

@@ -9,14 +9,12 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { useNotify } from '../../contexts/NoticeContext';
 import { fitPowerLaw, GOOD_FIT_STOPS } from '../../redux/photography';
-
-// More than these are listed on request: every keypress in the table moves all of them.
-const ALWAYS_LISTED = 12;
+import { Pager, usePage } from './Pager';
 
 function Fit({ lut, freeThreshold, edit }) {
   const { t, format } = useLocale();
   const notify = useNotify();
-  const [listedLut, setListedLut] = useState(null);
+  const page = usePage(lut.length);
   const { curve, errors, worstStops } = fitPowerLaw(lut, { freeThreshold });
   const isGood = worstStops <= GOOD_FIT_STOPS;
   const rowOf = ({ metered, fittedSec, stops }) => ({
@@ -24,7 +22,7 @@ function Fit({ lut, freeThreshold, edit }) {
   });
 
   function adopt() {
-    edit.adoptFit({ curve, lut });
+    edit.adoptFit({ freeThreshold });
     notify({ text: t('fit.adopted') });
   }
 
@@ -42,15 +40,12 @@ function Fit({ lut, freeThreshold, edit }) {
         ]}
       />
       <Note tone={isGood ? 'faint' : 'caution'} text={t(isGood ? 'fit.good' : 'fit.poor')} />
-      {lut.length <= ALWAYS_LISTED || listedLut === lut ? (
-        <FigureTable
-          headings={[t('working.metered'), t('fit.fitted'), t('fit.error')]}
-          rows={errors.map(rowOf)}
-          testID="fit-errors"
-        />
-      ) : (
-        <Button label={t('fit.listErrors')} onPress={() => setListedLut(lut)} />
-      )}
+      <Pager page={page} />
+      <FigureTable
+        headings={[t('working.metered'), t('fit.fitted'), t('fit.error')]}
+        rows={errors.slice(page.from, page.to).map(rowOf)}
+        testID="fit-errors"
+      />
       <Button label={t('fit.adopt')} onPress={adopt} testID="fit-adopt" />
     </>
   );

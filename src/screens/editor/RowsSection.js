@@ -10,6 +10,7 @@ import { useLocale } from '../../contexts/locale/LocaleContext';
 import { TARGET } from '../../contexts/theme/metrics';
 import { blankRow, COLUMNS } from '../../redux/films/draft/rows';
 import { defaultTableThreshold, MAX_ROWS } from '../../redux/photography';
+import { Pager, usePage } from './Pager';
 
 const ABOVE_THE_CELLS = { paddingRight: TARGET + 8 };
 
@@ -44,8 +45,20 @@ const TableRow = memo(function EditableRow({ row, cells, position, editRows }) {
 
 export const RowsSection = memo(function Rows({ number, table, read, edit }) {
   const { t, format } = useLocale();
+  const page = usePage(table.rows.length);
+  const unseenFaultAt = read.cells.findIndex(
+    ({ metered, corrected }, at) =>
+      (metered.fault || corrected.fault) && (at < page.from || at >= page.to),
+  );
+
+  function addRow() {
+    edit.rows(rows => [...rows, blankRow()]);
+    page.show(table.rows.length);
+  }
+
   return (
     <Section number={number} title={t('rows.title')}>
+      <Pager page={page} />
       <Row style={ABOVE_THE_CELLS} aria-hidden>
         {COLUMNS.map(column => (
           <Column key={column}>
@@ -55,15 +68,23 @@ export const RowsSection = memo(function Rows({ number, table, read, edit }) {
           </Column>
         ))}
       </Row>
-      {table.rows.map((row, at) => (
+      {table.rows.slice(page.from, page.to).map((row, at) => (
         <TableRow
           key={row.key}
           row={row}
-          cells={read.cells[at]}
-          position={at + 1}
+          cells={read.cells[page.from + at]}
+          position={page.from + at + 1}
           editRows={edit.rows}
         />
       ))}
+      {unseenFaultAt >= 0 && (
+        <Button
+          kind="danger"
+          icon="alert-circle"
+          label={t('rows.showFault', { position: unseenFaultAt + 1 })}
+          onPress={() => page.show(unseenFaultAt)}
+        />
+      )}
       <Fault fault={read.entries.rows.fault} />
       <Row wrap>
         <Button
@@ -71,7 +92,7 @@ export const RowsSection = memo(function Rows({ number, table, read, edit }) {
           icon="plus"
           label={t('rows.add')}
           disabled={table.rows.length >= MAX_ROWS}
-          onPress={() => edit.rows(rows => [...rows, blankRow()])}
+          onPress={addRow}
         />
         <CopyTableButton rows={read.lut} />
       </Row>

@@ -9,6 +9,7 @@ import { Note } from '../../components/Note';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
 import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useSettled } from '../../contexts/useSettled';
 import { unlessBlank } from '../../redux/entry/fields';
 import { stockOf } from '../../redux/films/draft/readStock';
 import { saveFilm } from '../../redux/films/slice';
@@ -52,6 +53,8 @@ export function StockEditorScreen({ navigation, route }) {
   const shape = (isTable ? read.table : read.power).curve;
   const dataUpToSec = read.details.testedUpTo.value;
   const curve = useMemo(() => shape && { ...shape, dataUpToSec }, [shape, dataUpToSec]);
+  const settledCurve = useSettled(curve);
+  const settledLut = useSettled(read.table.lut);
   const { name } = read.details;
 
   function save() {
@@ -100,8 +103,8 @@ export function StockEditorScreen({ navigation, route }) {
       </Section>
       <CurveView number={2} curve={curve} {...overlay} />
       {isTable && <RowsSection number={3} table={draft.table} read={read.table} edit={edit} />}
-      {isTable && <FitSection number={4} lut={read.table.lut} edit={edit} />}
-      <ReadyTable number={isTable ? 5 : 3} curve={curve} />
+      {isTable && <FitSection number={4} lut={settledLut} edit={edit} />}
+      <ReadyTable number={isTable ? 5 : 3} curve={settledCurve} />
       <DetailsSection
         number={isTable ? 6 : 4}
         details={draft.details}

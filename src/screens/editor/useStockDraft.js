@@ -29,7 +29,7 @@ export function useStockDraft({ id, copyId }) {
       power: part('power'),
       table: part('table'),
       rows: change => setDraft(old => withRows(old, change(old.table.rows))),
-      adoptFit: fit => setDraft(old => withFit(old, fit, language)),
+      adoptFit: options => setDraft(old => withFit(old, options, language)),
       paste: paste => setDraft(old => withPaste(old, paste, language)),
     };
   }, [language]);

@@ -9,7 +9,7 @@ export function Parameters({ exposure }) {
   const result = { ...calculateExposure(exposure), ...exposure };
   return (
     <Section title={useLocale().t('working.title')}>
-      <Working result={result} testPrefix="exposure-" />
+      <Working result={result} isPinhole={Boolean(exposure.pinhole)} testPrefix="exposure-" />
       <Warnings result={result} />
     </Section>
   );

@@ -4,26 +4,19 @@ import { AdviceCard } from '../../components/exposure/AdviceCard';
 import { Warnings } from '../../components/exposure/Warnings';
 import { Working } from '../../components/exposure/Working';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { ROUTES } from '../routes';
-import { promptFor } from './ShotFooter';
 import { usePicking } from './useFilmPicking';
 
 export function WorkingSection({ number, reading, testPrefix }) {
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const navigation = useNavigation();
   const picking = usePicking('session');
   const { film, result } = reading;
   const corrected = film && result;
   return (
     <Section number={number} title={t('working.title')}>
-      {result ? (
-        <Working result={result} testPrefix={testPrefix} />
-      ) : (
-        <Text tone="faint">{promptFor(locale, reading)}</Text>
-      )}
+      <Working result={result} isPinhole={Boolean(reading.pinhole)} testPrefix={testPrefix} />
       {corrected && <Warnings result={corrected} />}
       {corrected && corrected.warnings.includes('noData') && (
         <Button

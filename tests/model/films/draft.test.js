@@ -11,7 +11,7 @@ import { readOneResult, readPower, readTable } from '../../../src/redux/films/dr
 import { readDetails, stockOf } from '../../../src/redux/films/draft/readStock';
 import { blankRow, rowOf } from '../../../src/redux/films/draft/rows';
 import stocks from '../../../src/redux/films/stocks.json';
-import { adviceFor, curveTime, fitPowerLaw, tableToText } from '../../../src/redux/photography';
+import { adviceFor, curveTime, tableToText } from '../../../src/redux/photography';
 import { customFilmSchema } from '../../../src/redux/records/schemas';
 import { LANGUAGES } from '../../../src/redux/records/vocabulary';
 import { soundTables } from '../../support/arbitraries';
@@ -119,7 +119,7 @@ test("the other model's entries survive saving, even half-typed ones", () => {
 test('an adopted fit keeps the table and warns past its last row', () => {
   const draft = paste(named({ model: 'lut' }), '1 1\n10 20\n100 400');
   const { lut } = save(draft);
-  const stock = save(withFit(draft, { ...fitPowerLaw(lut), lut }, 'en'));
+  const stock = save(withFit(draft, {}, 'en'));
   expect(stock).toMatchObject({ model: 'power', exponent: 1.301, dataUpToSec: 100 });
   expect(stock.spare.lut.rows).toEqual(lut);
 });

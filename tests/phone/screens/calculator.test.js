@@ -67,7 +67,7 @@ test.each([
   await type(field, text);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(shown('corrected-seconds')).toBe('–');
-  expect(screen.queryByTestId('adjusted-seconds')).toBeNull();
+  expect(shown('adjusted-seconds')).toBe('–');
   expect(screen.getByTestId('start-timer')).toBeDisabled();
 });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { tableToText } from '../../../src/redux/photography';
 import {
   chooseFilm,
   LEAD_IN_SEC,
@@ -12,6 +13,7 @@ import {
   tapText,
   type,
 } from '../../support/app';
+import { sampleFilm } from '../../support/sampleData';
 
 const NINE_ROWS = [1, 2, 4, 8, 15, 30, 60, 120, 240].map(t => `${t}\t${t * (1 + t)}`).join('\n');
 
@@ -71,12 +73,30 @@ test('typed rows stay in place, and a fault is marked at its cell', async () => 
   expect(screen.getByTestId('graph-tried')).toBeOnTheScreen();
 });
 
+test('a long table is shown in pages, and leads to a fault on another', async () => {
+  const { store } = await openApp();
+  await openTableEditor('Long');
+  await type('stock-paste', tableToText(sampleFilm(0, 200).lut));
+  await type('row-20-corrected', '490');
+  await tapText('Show the fault in row 21');
+  await type('row-21-corrected', '491');
+  await tapId('stock-save');
+  expect(savedStock(store).lut).toHaveLength(200);
+  expect(
+    savedStock(store)
+      .lut.slice(19, 21)
+      .map(row => row.corrected),
+  ).toEqual([490, 491]);
+});
+
 test('a fit is judged, adopted in one tap, and leaves the table as it was', async () => {
   const { clipboard } = await openApp();
   await openTableEditor('Fit');
   await type('stock-paste', '1 2\n10 50\n100 1200');
+  await pass(1);
   expect(screen.getByText(/The table is the better choice/)).toBeOnTheScreen();
   await type('stock-paste', '1 1\n10 20\n100 400');
+  await pass(1);
   expect(shown('fit-worst')).toBe('0 stops');
   await tapId('fit-adopt');
   expect(screen.getByTestId('stock-exponent')).toHaveDisplayValue('1.301');

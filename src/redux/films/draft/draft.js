@@ -2,11 +2,12 @@ import { numberText } from '../../entry/recordForms';
 import {
   DEFAULT_THRESHOLD_SEC,
   durationToText,
+  fitPowerLaw,
   MIN_ROWS,
   parseTable,
   uncorrectedUpTo,
 } from '../../photography';
-import { blankRow, rowOf } from './rows';
+import { blankRow, readRows, rowOf } from './rows';
 
 // A draft is a custom stock as it stands in the editor, with the entries of both models as text.
 
@@ -87,15 +88,18 @@ export function withPaste(draft, { text, answers }, language) {
 }
 
 /** The fit takes over from the table, whose last row becomes the tested range if none is given. */
-export const withFit = (draft, { curve, lut }, language) => ({
-  ...draft,
-  model: 'power',
-  power: powerDraft({ ...curve, threshold: curve.thresholdSec }, language),
-  details: {
-    ...draft.details,
-    testedUpTo: draft.details.testedUpTo || durationToText(lut.at(-1).metered, language),
-  },
-});
+export function withFit(draft, options, language) {
+  const { lut } = readRows(draft.table.rows, language);
+  if (!lut) return draft;
+  const { curve } = fitPowerLaw(lut, options);
+  const testedUpTo = draft.details.testedUpTo || durationToText(lut.at(-1).metered, language);
+  return {
+    ...draft,
+    model: 'power',
+    power: powerDraft({ ...curve, threshold: curve.thresholdSec }, language),
+    details: { ...draft.details, testedUpTo },
+  };
+}
 
 /** Once pasted rows are edited, they are the ones that a later paste must be able to give back. */
 export const withRows = (draft, rows) => ({
