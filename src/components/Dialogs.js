@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { useLocale } from '../contexts/locale/LocaleContext';
 import { GAP, MARGIN, PAGE_WIDTH } from '../contexts/theme/metrics';
 import { themedStyles } from '../contexts/theme/ThemeContext';
@@ -20,24 +20,18 @@ function Question({ question, onClose }) {
     onPress();
   };
   return (
-    <Portal>
-      <Dialog visible onDismiss={onClose} style={styles.dialog} testID="dialog">
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
-          <Text variant="title" role="heading">
-            {question.title}
-          </Text>
-          {Boolean(question.text) && <Text style={styles.text}>{question.text}</Text>}
-          {question.choices.map(({ onPress, ...choice }, index) => (
-            <Button key={index} {...choice} onPress={choose(onPress)} />
-          ))}
-          <Button
-            kind="plain"
-            label={question.cancelLabel ?? t('action.cancel')}
-            onPress={onClose}
-          />
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <Dialog visible onDismiss={onClose} style={styles.dialog} testID="dialog">
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+        <Text variant="title" role="heading">
+          {question.title}
+        </Text>
+        {Boolean(question.text) && <Text style={styles.text}>{question.text}</Text>}
+        {question.choices.map(({ onPress, ...choice }, index) => (
+          <Button key={index} {...choice} onPress={choose(onPress)} />
+        ))}
+        <Button kind="plain" label={question.cancelLabel ?? t('action.cancel')} onPress={onClose} />
+      </ScrollView>
+    </Dialog>
   );
 }
 

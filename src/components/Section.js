@@ -10,14 +10,16 @@ export function Section({ number, title, aside, children }) {
   return (
     <View style={styles.section}>
       <Row wrap style={styles.heading}>
-        {number && (
-          <Text variant="figure" tone="accent" aria-hidden>
-            {number}
+        <Row style={styles.title}>
+          {number && (
+            <Text variant="figure" tone="accent" aria-hidden>
+              {number}
+            </Text>
+          )}
+          <Text variant="heading" role="heading">
+            {title}
           </Text>
-        )}
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
+        </Row>
         <View style={styles.rule} />
         {Boolean(aside) && <Text variant="figure">{aside}</Text>}
       </Row>
@@ -28,6 +30,7 @@ export function Section({ number, title, aside, children }) {
 
 const useStyles = themedStyles(colors => ({
   section: { gap: GAP },
+  title: { flexShrink: 1, alignItems: 'baseline' },
   heading: { rowGap: 0 },
   rule: { flexGrow: 1, height: 1, backgroundColor: colors.rule },
 }));

@@ -14,6 +14,9 @@ const TABS = {
   history: 'history',
 };
 
+// Any larger, and the longest label would not fit a quarter of a small phone.
+const LABEL_FONT_SCALE = 1.15;
+
 export const TAB_ROUTES = Object.keys(TABS).map(tab => ROUTES[tab]);
 
 // The Calculator stays at the bottom of the stack, so Back from any tab leads to it.
@@ -43,7 +46,7 @@ export const TabBar = memo(function Tabs({ current, navigation }) {
             testID={`tab-${tab}`}
           >
             <Icon name={icon} tone={tone} />
-            <Text variant="small" tone={tone} inBar numberOfLines={1}>
+            <Text variant="small" tone={tone} maxFontSizeMultiplier={LABEL_FONT_SCALE}>
               {t(`tab.${tab}`)}
             </Text>
           </Touchable>

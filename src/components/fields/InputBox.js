@@ -20,7 +20,7 @@ export function InputBox({ look = 'words', unit, isActive, isFaulty, ...props })
         {...props}
       />
       {Boolean(unit) && (
-        <Text variant="small" tone="faint" style={styles.unit}>
+        <Text variant="small" tone="faint" inBar style={styles.unit}>
           {unit}
         </Text>
       )}

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { useLocale } from '../../contexts/locale/LocaleContext';
+import { BAR_FONT_SCALE } from '../../contexts/theme/metrics';
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
 import { afterKey } from './keys';
@@ -37,6 +38,7 @@ export function KeypadInput({ keys = 'number', value, onChangeText, ...props }) 
       showSoftInputOnFocus={false}
       selectTextOnFocus={!IS_WEB}
       autoCorrect={false}
+      maxFontSizeMultiplier={BAR_FONT_SCALE}
       isActive={isActive}
       value={value}
       onChangeText={type}

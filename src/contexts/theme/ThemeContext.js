@@ -18,6 +18,9 @@ export function themedStyles(stylesFor) {
   };
 }
 
+// Nothing floats in this look, so all of Paper's elevations have the one colour.
+const ELEVATIONS = [0, 1, 2, 3, 4, 5];
+
 function paperTheme(colors) {
   return {
     roundness: 0.5,
@@ -27,6 +30,8 @@ function paperTheme(colors) {
       surface: colors.panel,
       onSurface: colors.ink,
       outline: colors.rule,
+      surfaceVariant: colors.panel,
+      elevation: Object.fromEntries(ELEVATIONS.map(level => [`level${level}`, colors.panel])),
       backdrop: '#000000B3',
     },
   };

@@ -12,5 +12,5 @@ export const TARGET = 48;
 export const MAIN_TARGET = 56;
 export const PAGE_WIDTH = 560;
 
-/** Bars that never scroll follow large text only this far, or they would fill the screen. */
+/** Text that cannot scroll or wrap follows large text only this far, or it would be cut off. */
 export const BAR_FONT_SCALE = 1.3;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { utf8Length } from '../photography';
 import { FORMAT_VERSION, STORED_SCHEMAS } from './collections';
-import { arrayOfLines, parseJson, utf8Length } from './json';
+import { arrayOfLines, parseJson } from './json';
 
 // Small enough to parse and validate within a frame.
 const PAGE_BYTES = 32 * 1000;

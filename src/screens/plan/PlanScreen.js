@@ -60,8 +60,10 @@ function PlanRow({ item, status, exposures, isOpen, onToggle, isFirst, isLast, n
           />
         )}
         <Column />
-        {move('arrow-up', 'plan.moveUp', -1, isFirst)}
-        {move('arrow-down', 'plan.moveDown', 1, isLast)}
+        <Row>
+          {move('arrow-up', 'plan.moveUp', -1, isFirst)}
+          {move('arrow-down', 'plan.moveDown', 1, isLast)}
+        </Row>
       </Row>
     </View>
   );

@@ -12,10 +12,12 @@ export function CloseAt({ exposure }) {
   useEffect(() => appState.onChange(redraw), [appState]);
   const { time, date } = format.closeAt(exposure);
   return (
-    <Text tone="faint" style={styles.line} testID="timer-close-at">
+    <Text inBar tone="faint" style={styles.line} testID="timer-close-at">
       {`${t('timer.closeAt')} `}
-      <Text variant="largeFigure">{time}</Text>
-      {date && <Text variant="strong" tone="caution">{`\n${date}`}</Text>}
+      <Text inBar variant="largeFigure">
+        {time}
+      </Text>
+      {date && <Text inBar variant="strong" tone="caution">{`\n${date}`}</Text>}
     </Text>
   );
 }

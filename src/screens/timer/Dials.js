@@ -19,8 +19,9 @@ const SIZE = { min: 190, max: 340 };
 function useLargestDial() {
   const hasBanner = Boolean(useSelector(selectAlertProblem));
   const { top, bottom } = useSafeAreaInsets();
-  const taken = top + bottom + RESERVED_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0);
-  const room = useWindowDimensions().height - taken;
+  const { height, fontScale } = useWindowDimensions();
+  const taken = RESERVED_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0);
+  const room = height - top - bottom - taken * fontScale;
   return Math.min(usePageWidth(), SIZE.max, Math.max(SIZE.min, room));
 }
 
@@ -88,7 +89,7 @@ export function Overrun({ exposure }) {
       <Text variant="small" tone="faint">
         {t('timer.overrun')}
       </Text>
-      <Text variant="largeFigure" tone="caution" testID="timer-overrun">
+      <Text variant="largeFigure" tone="caution" inBar testID="timer-overrun">
         {`+${counter(overSec)} · ${format.stops(stops)}`}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { MAX_ROWS, MIN_ROWS } from '../../tableRules.js';
 import { decimalMarkOf } from '../quantity.js';
+import { utf8Length } from '../utf8Length.js';
 import { findBody } from './body.js';
 import { isFilled, MAX_CELLS_IN_LINE } from './cells.js';
 import { chooseColumns } from './columns.js';
@@ -14,11 +15,6 @@ const MAX_BYTES = MAX_TABLE_KB * 1024;
 const MAX_NUMBERS = MAX_ROWS * 25;
 
 const TOO_MANY_ROWS = { error: 'tooManyRows', max: MAX_ROWS };
-
-const utf8Length = text =>
-  text.length +
-  text.replace(/[^\u0080-\uffff]/g, '').length +
-  text.replace(/[^\u0800-\ud7ff\ue000-\uffff]/g, '').length;
 
 const sizeFault = text => {
   if (text.length > MAX_BYTES || utf8Length(text) > MAX_BYTES) {
