@@ -27,7 +27,10 @@ export default defineConfig(({ mode }) => ({
       { find: /^moment\/locale\//, replacement: 'moment/dist/locale/' },
     ],
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } } },
+  optimizeDeps: {
+    include: ['react/jsx-runtime'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
+  },
   build: {
     outDir: '../dist',
     emptyOutDir: true,

@@ -4,7 +4,7 @@ import { MAIN_TARGET } from '../contexts/theme/metrics';
 import { themedStyles } from '../contexts/theme/ThemeContext';
 import { Button } from './Button';
 
-export const HOLD_MS = 800;
+const HOLD_MS = 800;
 
 const ACTIVATE = [{ name: 'activate' }];
 

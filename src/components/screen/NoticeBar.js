@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { useNotice, useNotify } from '../../contexts/NoticeContext';
 import { GAP, RADIUS } from '../../contexts/theme/metrics';
@@ -7,18 +6,11 @@ import { Button, IconButton } from '../Button';
 import { Column, Row } from '../Row';
 import { Text } from '../Text';
 
-const SHOWN_MS = 10000;
-
 export function NoticeBar() {
   const { t } = useLocale();
   const styles = useStyles();
   const notice = useNotice();
   const notify = useNotify();
-
-  useEffect(() => {
-    const timeout = notice && setTimeout(() => notify(null), SHOWN_MS);
-    return () => clearTimeout(timeout);
-  }, [notice, notify]);
 
   if (!notice) return null;
 

@@ -145,7 +145,7 @@ const shot = {
   correctedSec: positive,
 };
 
-export const shotSchema = v.object(shot);
+const shotSchema = v.object(shot);
 
 const exposureOf = (states, times) =>
   v.object({
@@ -163,7 +163,7 @@ export const endedExposureSchema = exposureOf(['finished', 'stopped'], {
   endedAt: instant,
 });
 
-export const openExposureSchema = v.variant('state', [
+const openExposureSchema = v.variant('state', [
   exposureOf(['ready'], { startedAt: v.null(), endAt: v.null(), endedAt: v.null() }),
   exposureOf(['running'], { startedAt: instant, endAt: instant, endedAt: v.null() }),
 ]);

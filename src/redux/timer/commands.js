@@ -76,20 +76,16 @@ export const discardReady = id => (dispatch, getState) => {
 };
 
 const moveEnd = endOf =>
-  whileRunning((exposure, now) => {
-    const endAt = endOf(exposure, now);
-    return endAt && exposureChanged(touched({ ...exposure, endAt }, now));
-  });
+  whileRunning((exposure, now) =>
+    exposureChanged(touched({ ...exposure, endAt: endOf(exposure, now) }, now)),
+  );
 
 /** `amount` names one of EXTENSIONS. */
 export const addTime = amount =>
   moveEnd(exposure => exposure.endAt + Math.round(EXTENSIONS[amount](exposure) * 1000));
 
 /** Takes back added time. An end that has passed meanwhile becomes now, so that its cue sounds. */
-export const restoreEnd = earlier =>
-  moveEnd(
-    ({ startedAt }, now) => startedAt === earlier.startedAt && Math.max(earlier.endAt, now + 1),
-  );
+export const restoreEnd = endAt => moveEnd((_exposure, now) => Math.max(endAt, now + 1));
 
 // During the lead-in no light has reached the film, so there is nothing to log.
 const endEarly = state =>

@@ -162,7 +162,7 @@ describe('at a natural end', () => {
     await phone.do(addTime('minute'));
     await phone.runTo(earlier.endAt + 2000);
     const now = phone.clock.now();
-    await phone.do(restoreEnd(earlier));
+    await phone.do(restoreEnd(earlier.endAt));
     await phone.run(1);
     expect(phone.alerts.armed.close?.at).toBe(inMs && now + inMs);
   });

@@ -78,7 +78,7 @@ test("a third of a stop goes through the film's curve, moves the alarm and can b
   const { startedAt, endAt } = running(store);
   await tapId('timer-add-thirdStop');
   expect((running(store).endAt - startedAt) / 1000).toBeCloseTo((30 * 2 ** (1 / 3)) ** 1.31, 2);
-  await tapText('Undo');
+  await tapLabel('Undo');
   await tapId('timer-add-minute');
   expect([alerts.armed.close.at, alerts.presence.endAt]).toEqual([endAt + 60000, endAt + 60000]);
   await pass(150);

@@ -23,7 +23,7 @@ const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉';
 const FULL_WIDTH_OFFSET = 0xfee0;
 
 // A no-break or thin space inside a number: unlike a plain space, it never parts two cells.
-export const GROUP_SPACE = '\u202f';
+const GROUP_SPACE = '\u202f';
 
 const lowerDigits = fraction =>
   fraction.replace(/[^/\d]/g, mark =>

@@ -2,7 +2,7 @@ import { readEntry } from './entry.js';
 import { closeUpGroups, decimalMarkOf, EITHER_MARK, QUANTITY, quantityValue } from './quantity.js';
 import { withDigits } from './spelledNumbers.js';
 
-export const STOP_WORDS =
+const STOP_WORDS =
   'f[ /-]?stops?|stops?|stp|evs?|lw|blendenstufen?|blenden?|bl\\.?|stufen?|il|diaph(?:ragme)?s?\\.?|' +
   'valeurs?|crans?|絞り|段分?|[档檔挡擋級级格](?:光圈)?';
 

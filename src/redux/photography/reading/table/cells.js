@@ -133,7 +133,7 @@ const isOneOf =
     kinds.includes(cell?.kind);
 
 export const isTimeLike = isOneOf('time', 'bare', 'range');
-export const isMark = isOneOf('none', 'advisedAgainst', 'noData');
+const isMark = isOneOf('none', 'advisedAgainst', 'noData');
 export const isText = isOneOf('text');
 export const isBroken = isOneOf('broken');
 export const isFilled = cell => Boolean(cell) && cell.kind !== 'blank';
