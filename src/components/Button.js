@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { GAP, MAIN_TARGET, RADIUS } from '../contexts/theme/metrics';
 import { themedStyles } from '../contexts/theme/ThemeContext';
 import { Icon } from './Icon';
@@ -6,7 +7,15 @@ import { Touchable } from './Touchable';
 
 const TONES = { main: 'onAccent', outlined: 'ink', plain: 'accent', danger: 'fault' };
 
-export function Button({ kind = 'outlined', label, icon, grow, style, children, ...props }) {
+export const Button = memo(function LabelledButton({
+  kind = 'outlined',
+  label,
+  icon,
+  grow,
+  style,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   return (
     <Touchable style={[styles.button, styles[kind], grow && styles.grow, style]} {...props}>
@@ -22,15 +31,15 @@ export function Button({ kind = 'outlined', label, icon, grow, style, children, 
       </Text>
     </Touchable>
   );
-}
+});
 
-export function IconButton({ icon, label, tone, ...props }) {
+export const IconButton = memo(function GlyphButton({ icon, label, tone, ...props }) {
   return (
     <Touchable aria-label={label} style={useStyles().icon} {...props}>
       <Icon name={icon} tone={tone} size={24} />
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   button: {

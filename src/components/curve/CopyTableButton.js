@@ -1,6 +1,7 @@
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { useNotify } from '../../contexts/NoticeContext';
+import { useHandler } from '../../contexts/useHandler';
 import { tableToText } from '../../redux/photography';
 import { Button } from '../Button';
 
@@ -8,10 +9,11 @@ export function CopyTableButton({ rows }) {
   const { t } = useLocale();
   const { clipboard } = useAdapters();
   const notify = useNotify();
-  const copy = () =>
+  const copy = useHandler(() =>
     clipboard.copy(tableToText(rows)).then(
       () => notify({ text: t('rows.copied') }),
       () => notify({ text: t('rows.copyFailed') }),
-    );
+    ),
+  );
   return <Button grow icon="content-copy" label={t('rows.copy')} disabled={!rows} onPress={copy} />;
 }

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { useLocale } from '../../contexts/locale/LocaleContext';
@@ -72,7 +72,12 @@ export const CurveGraph = memo(function Graph({ curve, overlay, triedSec }) {
   const { t } = useLocale();
   const colors = useColors();
   const width = usePageWidth();
-  const { low, high, top } = graphRange({ curve, overlay, triedSec });
+  // A half-typed entry blanks the curve for a moment; the grid stays as it was.
+  const lastCurve = useRef(curve);
+  useEffect(() => {
+    lastCurve.current = curve ?? lastCurve.current;
+  });
+  const { low, high, top } = graphRange({ curve: curve ?? lastCurve.current, overlay, triedSec });
   const scales = useMemo(() => graphScales({ low, high, top }, width), [low, high, top, width]);
   const graph = graphPaths({ curve, overlay, triedSec }, scales);
   return (

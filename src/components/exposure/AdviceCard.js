@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Card } from 'react-native-paper';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { RADIUS } from '../../contexts/theme/metrics';
@@ -5,19 +6,22 @@ import { themedStyles } from '../../contexts/theme/ThemeContext';
 import { adviceFor } from '../../redux/photography';
 import { Text } from '../Text';
 
-export function AdviceCard({ result }) {
-  const { t } = useLocale();
+const TextCard = memo(function TitledCard({ title, text }) {
   const styles = useStyles();
-  const advice = adviceFor(result.film, result);
-  if (!advice.length) return null;
   return (
     <Card mode="contained" style={styles.card} contentStyle={styles.content} testID="advice">
-      <Text variant="strong">{t('advice.title')}</Text>
-      {advice.map(({ kind, ...replace }) => (
-        <Text key={kind}>{t(`advice.${kind}`, { replace })}</Text>
-      ))}
+      <Text variant="strong">{title}</Text>
+      <Text>{text}</Text>
     </Card>
   );
+});
+
+export function AdviceCard({ result }) {
+  const { t } = useLocale();
+  const lines = adviceFor(result.film, result).map(({ kind, ...replace }) =>
+    t(`advice.${kind}`, { replace }),
+  );
+  return lines.length ? <TextCard title={t('advice.title')} text={lines.join('\n')} /> : null;
 }
 
 const useStyles = themedStyles(colors => ({

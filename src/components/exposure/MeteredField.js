@@ -1,4 +1,5 @@
 import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useHandler } from '../../contexts/useHandler';
 import { durationToText, MARKED_SPEEDS, nudgeByThird } from '../../redux/photography';
 import { Button } from '../Button';
 import { Fault } from '../fields/FieldFrame';
@@ -9,31 +10,31 @@ import { SpeedStrip } from './SpeedStrip';
 
 const NUDGE = { alignSelf: 'stretch' };
 
-function Nudge({ direction, ...props }) {
-  const { t } = useLocale();
+function Nudge({ direction, seconds, onChangeText }) {
+  const { t, language } = useLocale();
+  const nudge = useHandler(() =>
+    onChangeText(durationToText(nudgeByThird(seconds, direction), language)),
+  );
   return (
     <Button
       label={direction > 0 ? '+⅓' : '−⅓'}
       aria-label={t(direction > 0 ? 'calculator.longer' : 'calculator.shorter')}
       style={NUDGE}
-      {...props}
+      disabled={!seconds}
+      onPress={nudge}
     />
   );
 }
 
 /** The meter's reading: tapped on the strip, nudged by thirds of a stop, or typed. */
 export function MeteredField({ number, title, text, entry, onChangeText, testID }) {
-  const { t, format, language } = useLocale();
+  const { t, format } = useLocale();
   const seconds = entry.value;
-  const nudge = direction => ({
-    direction,
-    disabled: !seconds,
-    onPress: () => onChangeText(durationToText(nudgeByThird(seconds, direction), language)),
-  });
+
   return (
     <Section number={number} title={title} aside={seconds && `= ${format.exactDuration(seconds)}`}>
       <Row>
-        <Nudge {...nudge(-1)} />
+        <Nudge direction={-1} seconds={seconds} onChangeText={onChangeText} />
         <Column>
           <KeypadInput
             keys="duration"
@@ -46,7 +47,7 @@ export function MeteredField({ number, title, text, entry, onChangeText, testID 
             testID={testID}
           />
         </Column>
-        <Nudge {...nudge(1)} />
+        <Nudge direction={1} seconds={seconds} onChangeText={onChangeText} />
       </Row>
       <Fault fault={entry.fault} />
       <SpeedStrip

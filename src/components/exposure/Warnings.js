@@ -27,9 +27,10 @@ export function Warnings({ result, brief = false }) {
       key={code}
       tone={remarkTone(code)}
       inBar={brief}
-      text={t(`${brief ? 'warningBrief' : 'warning'}.${code}`, {
-        time: timeFor[code] && format.duration(timeFor[code]()),
-      })}
+      text={t(
+        `${brief ? 'warningBrief' : 'warning'}.${code}`,
+        timeFor[code] && { time: format.duration(timeFor[code]()) },
+      )}
     />
   ));
 }

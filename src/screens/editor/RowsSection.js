@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { TARGET } from '../../contexts/theme/metrics';
+import { useHandler } from '../../contexts/useHandler';
 import { blankRow, COLUMNS } from '../../redux/films/draft/rows';
 import { defaultTableThreshold, MAX_ROWS } from '../../redux/photography';
 import { Pager, usePage } from './Pager';
@@ -51,10 +52,10 @@ export const RowsSection = memo(function Rows({ number, table, read, edit }) {
       (metered.fault || corrected.fault) && (at < page.from || at >= page.to),
   );
 
-  function addRow() {
+  const addRow = useHandler(() => {
     edit.rows(rows => [...rows, blankRow()]);
     page.show(table.rows.length);
-  }
+  });
 
   return (
     <Section number={number} title={t('rows.title')}>

@@ -9,6 +9,7 @@ import { Note } from '../../components/Note';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
 import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useHandler } from '../../contexts/useHandler';
 import { useSettled } from '../../contexts/useSettled';
 import { unlessBlank } from '../../redux/entry/fields';
 import { stockOf } from '../../redux/films/draft/readStock';
@@ -57,7 +58,7 @@ export function StockEditorScreen({ navigation, route }) {
   const settledLut = useSettled(read.table.lut);
   const { name } = read.details;
 
-  function save() {
+  const save = useHandler(() => {
     const stock = stockOf(draft, read);
     setHasTriedSave(true);
     if (!stock) return;
@@ -68,7 +69,7 @@ export function StockEditorScreen({ navigation, route }) {
       if (picking) choose(id);
       else navigation.goBack();
     });
-  }
+  });
 
   const footer = (
     <>

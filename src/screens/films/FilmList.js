@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { describeFilm, joinFacts } from '../../contexts/locale/describe';
 import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useHandler } from '../../contexts/useHandler';
 import { basisOf } from '../../redux/films/basis';
 
 // Rows beyond the edge are drawn again at each key of a search, so few are kept ready.
@@ -18,6 +19,7 @@ const typeOf = ({ film }) => (film ? 'film' : 'heading');
 const FilmRow = memo(function Film({ film, onChoose, onOpen }) {
   const locale = useLocale();
   const { t } = locale;
+  const open = useHandler(() => onOpen(film.id));
   return (
     <ListRow
       title={film.name}
@@ -28,8 +30,8 @@ const FilmRow = memo(function Film({ film, onChoose, onOpen }) {
         <IconButton
           icon="chart-bell-curve-cumulative"
           tone="faint"
-          label={t('film.openSheet', { film: film.name })}
-          onPress={() => onOpen(film.id)}
+          label={t('film.openSheet')}
+          onPress={open}
         />
       }
     />

@@ -1,6 +1,7 @@
 import { Button } from '../../components/Button';
 import { ResultReadout } from '../../components/exposure/ResultReadout';
 import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useHandler } from '../../contexts/useHandler';
 import { createShot } from '../../redux/exposures/shot';
 import { isTimed } from '../../redux/photography';
 import { useStartShot } from './useStartShot';
@@ -16,6 +17,7 @@ export function ShotFooter({ reading, startLabel, testPrefix = '' }) {
   const locale = useLocale();
   const start = useStartShot();
   const result = reading.film && reading.result;
+  const startShot = useHandler(() => start(createShot(result)));
   const isLoggedOnly = result && !isTimed(result);
   return (
     <>
@@ -29,7 +31,7 @@ export function ShotFooter({ reading, startLabel, testPrefix = '' }) {
         icon={isLoggedOnly ? 'playlist-plus' : 'timer-outline'}
         label={isLoggedOnly ? locale.t('result.logShot') : startLabel}
         disabled={!result}
-        onPress={() => start(createShot(result))}
+        onPress={startShot}
         testID={`${testPrefix}start-timer`}
       />
     </>

@@ -5,6 +5,7 @@ import { Warnings } from '../../components/exposure/Warnings';
 import { Working } from '../../components/exposure/Working';
 import { Section } from '../../components/Section';
 import { useLocale } from '../../contexts/locale/LocaleContext';
+import { useHandler } from '../../contexts/useHandler';
 import { ROUTES } from '../routes';
 import { usePicking } from './useFilmPicking';
 
@@ -13,6 +14,9 @@ export function WorkingSection({ number, reading, testPrefix }) {
   const navigation = useNavigation();
   const picking = usePicking('session');
   const { film, result } = reading;
+  const openSheet = useHandler(() =>
+    navigation.navigate(ROUTES.filmSheet, { id: film.id, picking }),
+  );
   const corrected = film && result;
   return (
     <Section number={number} title={t('working.title')}>
@@ -35,7 +39,7 @@ export function WorkingSection({ number, reading, testPrefix }) {
         <Button
           icon="chart-bell-curve-cumulative"
           label={t('working.openSheet')}
-          onPress={() => navigation.navigate(ROUTES.filmSheet, { id: film.id, picking })}
+          onPress={openSheet}
         />
       )}
     </Section>
