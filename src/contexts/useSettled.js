@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const PAUSE_MS = 300;
 
-/** `value`, once typing has paused: for long tables far from the field being typed in. */
+/** `value`, once typing has paused: for work that need not follow every key. */
 export function useSettled(value) {
   const [settled, setSettled] = useState(value);
   useEffect(() => {

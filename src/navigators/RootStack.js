@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BracketScreen } from '../screens/bracket/BracketScreen';
 import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
@@ -44,9 +44,14 @@ const WITH_TAB_BAR = [...TAB_ROUTES, ROUTES.timer, ROUTES.exposure, ROUTES.gear]
 // A slide would eat into the lead-in, and a glove's swipe must not leave the Timer.
 const AT_ONCE = [...TAB_ROUTES, ROUTES.timer];
 
+// A covered screen must keep its layout: with rows that measure zero, a list mounts them all.
+// The stack hides it that way when it detaches screens in a browser, or hides one on a phone.
+const IS_WEB = Platform.OS === 'web';
+
 const screenOptions = ({ route }) => ({
   headerShown: false,
   cardStyle: styles.fill,
+  detachPreviousScreen: IS_WEB,
   ...(AT_ONCE.includes(route.name) && { animation: 'none', gestureEnabled: false }),
 });
 
@@ -63,7 +68,11 @@ function withBars({ children, state, navigation }) {
 
 export function RootStack() {
   return (
-    <Stack.Navigator screenOptions={screenOptions} layout={withBars}>
+    <Stack.Navigator
+      screenOptions={screenOptions}
+      layout={withBars}
+      detachInactiveScreens={!IS_WEB}
+    >
       {Object.entries(SCREENS).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

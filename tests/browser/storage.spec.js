@@ -34,7 +34,10 @@ test('a truncated backup is refused with its cause', async ({ page, app }) => {
   await expect(page.getByText('Add a camera to remember it')).toBeVisible();
 });
 
-test('10,000 exposures survive a reload, with few rows mounted', async ({ page, app }) => {
+test('10,000 exposures survive a reload, with few rows mounted even under another screen', async ({
+  page,
+  app,
+}) => {
   const backup = JSON.parse(FORMAT_1);
   const ended = backup.exposures.filter(({ endedAt }) => endedAt);
   const exposures = Array.from({ length: 10000 }, (_, at) => ({
@@ -48,6 +51,9 @@ test('10,000 exposures survive a reload, with few rows mounted', async ({ page, 
   await page.goto('/history');
   await app.id('history-row').first().hover();
   await page.mouse.wheel(0, 200000);
+  await page.mouse.click(100, 300);
+  await app.id('exposure-note').fill('Holder 3');
+  await app.tapNamed('Back');
   await app.tapNamed('Delete all');
   await expect(app.id('dialog')).toContainText('10,000');
   expect(await page.getByTestId('history-row').count()).toBeLessThan(60);

@@ -25,7 +25,7 @@ export const selectExposure = (state, id) =>
 
 export const noteExposure = (id, notes) => (dispatch, getState) => {
   const exposure = selectEndedExposure(getState(), id);
-  if (exposure) dispatch(history.save({ ...exposure, notes }));
+  if (exposure && exposure.notes !== notes) dispatch(history.save({ ...exposure, notes }));
 };
 
 /** The shutter closed now, some while after the time ran out. */

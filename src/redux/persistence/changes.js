@@ -6,8 +6,10 @@ import { byCollection, LISTS, settingRecords } from './collections';
 function listChanges(before, after) {
   const changes = new Map();
   if (before === after) return changes;
-  const remaining = new Map(before.map(record => [record.id, record]));
-  for (const record of after) {
+  // Most changes leave nearly every record in its place, and those need no looking up.
+  const moved = (records, others) => records.filter((record, at) => record !== others[at]);
+  const remaining = new Map(moved(before, after).map(record => [record.id, record]));
+  for (const record of moved(after, before)) {
     if (remaining.get(record.id) !== record) changes.set(record.id, record);
     remaining.delete(record.id);
   }

@@ -13,12 +13,18 @@ const rowReached = (rows = [], adjustedSec) =>
 
 const pullAdvice = (kind, pullPct) => (pullPct ? { kind, pullPct } : { kind: `${kind}None` });
 
+// These makers' slide-film corrections include the filter's loss, which must not be added again.
+const includesFilterLoss = ({ type, model, maker }) =>
+  type === 'slide' && model === 'lut' && ['Fujifilm', 'Kodak'].includes(maker);
+
 function makerAdvice(stock, adjustedSec) {
+  const maker = stock.adviceMaker ?? stock.maker;
+  const filterKind = includesFilterLoss(stock) ? 'makerFilterIncluded' : 'makerFilter';
   const development = rowReached(stock.development, adjustedSec);
   const filterRow = rowReached(stock.ccFilters, adjustedSec);
   return [
-    development && { ...pullAdvice('makerPull', -development.changePct), maker: stock.maker },
-    filterRow && { kind: 'makerFilter', filter: filterRow.filter, maker: stock.maker },
+    development && { ...pullAdvice('makerPull', -development.changePct), maker },
+    filterRow && { kind: filterKind, filter: filterRow.filter, maker },
   ];
 }
 

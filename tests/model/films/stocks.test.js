@@ -16,6 +16,7 @@ const originSchema = v.object({
   aliases: texts,
   basis: v.picklist(['maker-sheet', 'maker-quoted', 'same-emulsion', 'community', 'no-data']),
   sameAs: knownId,
+  adviceMaker: v.optional(v.string()),
   sources: texts,
   makerDocument: words,
   published: words,

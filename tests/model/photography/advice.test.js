@@ -36,8 +36,16 @@ test("the maker's rows come first, and are keyed on the uncorrected time", () =>
     { kind: 'pull', pullPct: 10 },
   ]);
   expect(builtIn('fujifilm-velvia-50', 4)).toEqual([
-    { kind: 'makerFilter', filter: '5M', maker: 'Fujifilm' },
+    { kind: 'makerFilterIncluded', filter: '5M', maker: 'Fujifilm' },
   ]);
+});
+
+test('rows copied from the same emulsion name the maker who published them', () => {
+  expect(builtIn('rollei-crossbird-200', 10)[0]).toEqual({
+    kind: 'makerFilter',
+    filter: 'CC075Y',
+    maker: 'Agfa',
+  });
 });
 
 test.each([

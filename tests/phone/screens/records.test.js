@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import {
   addPlanItem,
   allShown,
@@ -19,6 +20,9 @@ import {
 } from '../../support/app';
 
 const titles = () => allShown('plan-row').map(text => text.match(/^\w+/)[0]);
+
+const isLaidOut = node =>
+  !node || (StyleSheet.flatten(node.props.style)?.display !== 'none' && isLaidOut(node.parent));
 
 async function finishExposure(...reading) {
   await tapId('tab-calculator');
@@ -76,6 +80,11 @@ test('History is newest first, filters, shows the parameters and spares the runn
   expect(allShown('history-row')).toHaveLength(1);
   await tapFirst('history-row');
   expect(screen.getByText('Fujifilm · Provia 100F · ISO 100 · Slide')).toBeOnTheScreen();
+  const [coveredRow] = screen.getAllByTestId('history-row', { includeHiddenElements: true });
+  expect(isLaidOut(coveredRow)).toBe(true);
+  await type('exposure-note', 'Holder 3');
+  await pass(1);
+  expect(store.getState().exposures[0].notes).toBe('Holder 3');
   await tapLabel('Back');
   await tapText('Delete all');
   await tapText('Delete');
