@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { useSessionActions } from '../../contexts/session/SessionContext';
@@ -16,7 +16,7 @@ import { Section } from '../Section';
 const COMMON_STOPS = [3, 6, 10];
 const SNUG = { paddingHorizontal: 4 };
 
-function Filter({ filter, entry, position, onChange, onRemove }) {
+function Filter({ filter, entry, position, isNew, onChange, onRemove }) {
   const { t, format } = useLocale();
   const dispatch = useDispatch();
   const name = t('nd.filter', { position });
@@ -33,7 +33,7 @@ function Filter({ filter, entry, position, onChange, onRemove }) {
         <Column>
           <KeypadInput
             aria-label={name}
-            autoFocus={filter.text === ''}
+            autoFocus={isNew && filter.text === ''}
             placeholder={name}
             unit={entry.value !== null && `= ${format.stops(entry.value)}`}
             value={filter.text}
@@ -59,7 +59,14 @@ export const NdStack = memo(function Stack({ number, filters, entries }) {
   const { t, format } = useLocale();
   const { change } = useSessionActions();
   const lastUnit = useSelector(state => state.settings.ndUnit);
-  const add = (text, unit) => change({ filters: [...filters, { key: newId(), text, unit }] });
+  // Two tabs show this stack, and only the one that added a filter should start typing in it.
+  const addedKey = useRef(null);
+
+  function add(text, unit) {
+    addedKey.current = newId();
+    change({ filters: [...filters, { key: addedKey.current, text, unit }] });
+  }
+
   const edit = (key, changes) =>
     change({ filters: filters.map(one => (one.key === key ? { ...one, ...changes } : one)) });
   const total = filters.length > 0 && format.stops(stackStops(filtersOf(entries)));
@@ -72,6 +79,7 @@ export const NdStack = memo(function Stack({ number, filters, entries }) {
           filter={filter}
           entry={entries[index]}
           position={index + 1}
+          isNew={filter.key === addedKey.current}
           onChange={changes => edit(filter.key, changes)}
           onRemove={() => change({ filters: filters.filter(other => other !== filter) })}
         />
