@@ -1,6 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { GAP } from '../contexts/theme/metrics';
 import { Icon } from './Icon';
 import { Column, Row } from './Row';
 import { Text } from './Text';
@@ -8,18 +6,15 @@ import { Text } from './Text';
 const ICONS = { faint: 'information-outline', caution: 'alert-outline', fault: 'alert-circle' };
 
 /** A remark, a warning or a fault. Its icon tells which, also in red mode. */
-export const Note = memo(function IconNote({ tone = 'faint', text, inBar, children, ...props }) {
+export const Note = memo(function IconNote({ tone = 'faint', text, inBar, ...props }) {
   return (
     <Row align="top" role={tone === 'fault' ? 'alert' : undefined} {...props}>
       <Icon name={ICONS[tone]} tone={tone} size={18} />
-      <Column style={styles.body}>
+      <Column>
         <Text variant="small" tone={tone} inBar={inBar}>
           {text}
         </Text>
-        {children}
       </Column>
     </Row>
   );
 });
-
-const styles = StyleSheet.create({ body: { gap: GAP } });

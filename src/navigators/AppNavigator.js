@@ -30,7 +30,7 @@ export function AppNavigator({ resumedId, isRecovering }) {
     if (!isReady) return undefined;
     const id = !isRecovering && resumedId();
     if (id && navigation.getCurrentRoute().name !== ROUTES.timer) openTimer(navigation, id);
-    return alerts.onOpen(tappedId => tappedId && openTimer(navigation, tappedId));
+    return alerts.onOpen(tappedId => openTimer(navigation, tappedId));
   }, [isReady, alerts, navigation, resumedId, isRecovering]);
 
   return (

@@ -4,9 +4,9 @@ import { useLocale } from '../../contexts/locale/LocaleContext';
 import { Note } from '../Note';
 import { Text } from '../Text';
 
-export function Fault({ fault, ...props }) {
+export function Fault({ fault }) {
   const locale = useLocale();
-  return fault ? <Note tone="fault" text={describeFault(locale, fault)} {...props} /> : null;
+  return fault ? <Note tone="fault" text={describeFault(locale, fault)} /> : null;
 }
 
 /** A control with its label above, and its fault or its hint below. */

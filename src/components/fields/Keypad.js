@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { RADIUS } from '../../contexts/theme/metrics';
 import { themedStyles } from '../../contexts/theme/ThemeContext';
+import { decimalMarkOf } from '../../redux/photography';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -12,13 +13,12 @@ const ICONS = { erase: 'backspace-outline', clear: 'close', done: 'keyboard-clos
 
 /** Phone keypads lack "/" and time units, and would flood red mode with white light. */
 export const Keypad = memo(function KeypadFor({ field, onDone }) {
-  const { t, format } = useLocale();
+  const { t, language } = useLocale();
   const styles = useStyles();
-  const decimalMark = format.number(0.5)[1];
   const labelOf = key => (ICONS[key] || TIME_UNIT_KEYS.includes(key) ? t(`key.${key}`) : key);
   return (
     <View style={styles.keypad} testID="keypad">
-      {keyRows(field.keys, decimalMark).map(row => (
+      {keyRows(field.keys, decimalMarkOf(language)).map(row => (
         <View key={row[0]} style={styles.row}>
           {row.map(key => (
             <Touchable
@@ -26,7 +26,7 @@ export const Keypad = memo(function KeypadFor({ field, onDone }) {
               aria-label={labelOf(key)}
               style={[styles.key, /\d/.test(key) && styles.digit]}
               testID={`key-${key}`}
-              onPress={() => (key === 'done' ? onDone() : field.onKey.current(key))}
+              onPress={() => (key === 'done' ? onDone() : field.onKey(key))}
             >
               {ICONS[key] ? (
                 <Icon name={ICONS[key]} tone={key === 'done' ? 'accent' : 'ink'} />

@@ -1,7 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { Platform } from 'react-native';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { BAR_FONT_SCALE } from '../../contexts/theme/metrics';
+import { useHandler } from '../../contexts/useHandler';
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
 import { afterKey } from './keys';
@@ -11,17 +12,16 @@ const IS_WEB = Platform.OS === 'web';
 
 /** An input that the app's keypad types into. As on a calculator, the first key starts afresh. */
 export function KeypadInput({ keys = 'number', value, onChangeText, ...props }) {
-  const { input, onKey, isActive, activate } = useFieldFocus(keys);
   const lastTyped = useRef(null);
+  const onKey = useHandler(key =>
+    type(afterKey(value, key, { isFresh: value !== lastTyped.current })),
+  );
+  const { input, isActive, activate } = useFieldFocus({ keys, onKey });
 
   function type(text) {
     lastTyped.current = text;
     onChangeText(text);
   }
-
-  useEffect(() => {
-    onKey.current = key => type(afterKey(value, key, { isFresh: value !== lastTyped.current }));
-  });
 
   function startEntry() {
     lastTyped.current = null;

@@ -5,18 +5,18 @@ export const ActiveFieldContext = createContext(null);
 /**
  * Tells the screen which field is being entered, so that it can show the right keys and keep the
  * field in view. A field stays active while the keypad takes the focus from it.
+ * `keypad` is {keys, onKey}, fixed for the field's life; without it the system's keyboard is used.
  */
-export function useFieldFocus(keys = null) {
+export function useFieldFocus(keypad) {
   const setActiveField = useContext(ActiveFieldContext);
   const [isActive, setIsActive] = useState(false);
   const input = useRef(null);
-  const onKey = useRef(null);
-  const [field] = useState({ keys, input, onKey, setIsActive });
+  const [field] = useState({ ...keypad, input, setIsActive });
 
   useEffect(
     () => () => setActiveField(active => (active === field ? null : active)),
     [field, setActiveField],
   );
 
-  return { input, onKey, isActive, activate: () => setActiveField(field) };
+  return { input, isActive, activate: () => setActiveField(field) };
 }

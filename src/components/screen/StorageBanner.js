@@ -1,10 +1,13 @@
 import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../contexts/locale/LocaleContext';
-import { dismissProblem, retryStorage, selectStorageProblems } from '../../redux/persistence/slice';
+import {
+  dismissProblem,
+  isRetried,
+  retryStorage,
+  selectStorageProblems,
+} from '../../redux/persistence/slice';
 import { Banner } from '../Banner';
-
-const RETRIED = ['saveFailed', 'unreadable'];
 
 export const StorageBanner = memo(function Problems() {
   const { t } = useLocale();
@@ -17,8 +20,8 @@ export const StorageBanner = memo(function Problems() {
     <Banner
       key={code}
       text={t(`storage.${code}`)}
-      action={t(RETRIED.includes(code) ? 'action.retry' : 'action.dismiss')}
-      onAction={() => (RETRIED.includes(code) ? dispatch(retryStorage()) : dismiss(code))}
+      action={t(isRetried(code) ? 'action.retry' : 'action.dismiss')}
+      onAction={() => (isRetried(code) ? dispatch(retryStorage()) : dismiss(code))}
       testID="storage-banner"
     />
   ));

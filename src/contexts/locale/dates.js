@@ -23,7 +23,6 @@ export function dateFormats(language) {
   const time = ms => at(ms).format(uses24HourClock() ? 'HH:mm:ss' : style.time12);
   return {
     date,
-    time,
     dateTime: ms => `${date(ms)} ${time(ms)}`,
     /** `date` is null when the exposure ends on the day that it starts. */
     closeAt: ({ startedAt, endAt }) => ({

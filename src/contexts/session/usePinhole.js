@@ -1,4 +1,3 @@
-import { hasFault } from '../../redux/entry/fields';
 import { readPinhole } from '../../redux/entry/pinhole';
 import { calculate, filtersOf } from '../../redux/entry/reading';
 import { numberText } from '../../redux/entry/recordForms';
@@ -38,7 +37,6 @@ export function usePinhole() {
     ...reading,
     lens,
     form,
-    isFaulty: hasFault(entries),
-    result: calculate(inputs, entries),
+    ...calculate(inputs, entries),
   };
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { hasFault, readMetered } from '../../redux/entry/fields';
+import { readMetered } from '../../redux/entry/fields';
 import { calculate, filtersOf, readBellows } from '../../redux/entry/reading';
 import { numberText } from '../../redux/entry/recordForms';
 import { useLocale } from '../locale/LocaleContext';
@@ -38,7 +38,6 @@ export function useReading() {
     ...setup,
     metered,
     bellows,
-    isFaulty: hasFault(entries),
-    result: calculate(inputs, entries),
+    ...calculate(inputs, entries),
   };
 }

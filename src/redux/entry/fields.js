@@ -30,10 +30,10 @@ function entryOf(parsed, value) {
   return parsed.error ? { value: null, fault: parsed } : { value };
 }
 
+const isOutside = ({ value }, min, max) => value !== null && (value < min || value > max);
+
 const within = (entry, min, max) =>
-  entry.value !== null && (entry.value < min || entry.value > max)
-    ? fault('outOfRange', { min, max })
-    : entry;
+  isOutside(entry, min, max) ? fault('outOfRange', { min, max }) : entry;
 
 export function readDuration(text, language) {
   const parsed = parseDuration(text, language);
@@ -42,7 +42,7 @@ export function readDuration(text, language) {
 
 export function readMetered(text, language) {
   const entry = readDuration(text, language);
-  return within(entry, MIN_METERED_SEC, MAX_METERED_SEC).fault && !entry.fault
+  return isOutside(entry, MIN_METERED_SEC, MAX_METERED_SEC)
     ? fault('timeOutOfRange', { minSec: MIN_METERED_SEC, maxSec: MAX_METERED_SEC })
     : entry;
 }

@@ -19,8 +19,9 @@ export function readBellows({ focalText, measured, lengthText }, { language, uni
 export const filtersOf = filterEntries =>
   filterEntries.filter(({ value }) => value !== null).map(({ value }) => ({ stops: value }));
 
-/** The inputs with their result, or null while any entry is missing or at fault. */
+/** `result` is the inputs with their times, or null while any entry is missing or at fault. */
 export function calculate(inputs, entries) {
-  if (inputs.meteredSec === null || hasFault(entries)) return null;
-  return { ...inputs, ...calculateExposure(inputs) };
+  const isFaulty = hasFault(entries);
+  const isComplete = !isFaulty && inputs.meteredSec !== null;
+  return { isFaulty, result: isComplete ? { ...inputs, ...calculateExposure(inputs) } : null };
 }

@@ -1,11 +1,9 @@
-import { dismissProblem, isSameProblem, problemFound } from './slice';
+import { dismissProblem, isRetried, isSameProblem, problemFound } from './slice';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60 * 1000;
 
 const has = (problems, problem) => problems.some(other => isSameProblem(other, problem));
-
-const mayPass = ({ code }) => code === 'saveFailed' || code === 'unreadable';
 
 /** Tells the store of problems as they come and go, and retries ever more slowly while they last. */
 export function createProblemReport(dispatch, retry) {
@@ -25,7 +23,7 @@ export function createProblemReport(dispatch, retry) {
     for (const problem of before) if (!has(reported, problem)) dispatch(dismissProblem(problem));
     for (const problem of reported) if (!has(before, problem)) dispatch(problemFound(problem));
 
-    if (!reported.some(mayPass)) {
+    if (!reported.some(({ code }) => isRetried(code))) {
       cancelRetry();
       retryMs = FIRST_RETRY_MS;
       return;

@@ -2,6 +2,8 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 
 export const isSameProblem = (a, b) => a.code === b.code && a.collection === b.collection;
 
+export const isRetried = code => code === 'saveFailed' || code === 'unreadable';
+
 /** Replaces whole slices with what storage holds. The root reducer handles it. */
 export const slicesRestored = createAction('persistence/slicesRestored');
 

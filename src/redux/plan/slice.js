@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createCollection } from '../records/collection';
+import { selectRunningExposure } from '../timer/slice';
 
 const plan = createCollection('plan');
 
@@ -23,10 +24,10 @@ function planStatus(exposures) {
 export const selectPlanProgress = createSelector(
   selectPlanItems,
   state => state.exposures,
-  state => state.timer.exposure,
-  (items, history, open) => {
+  selectRunningExposure,
+  (items, history, running) => {
     const byItem = new Map(items.map(({ id }) => [id, []]));
-    for (const exposure of open?.state === 'running' ? [...history, open] : history) {
+    for (const exposure of running ? [...history, running] : history) {
       byItem.get(exposure.planItemId)?.push(exposure);
     }
     return items.map(item => {

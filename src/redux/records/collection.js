@@ -48,5 +48,5 @@ export function createCollection(name) {
     (dispatch, _getState, { clock }) =>
       dispatch(saved(touched({ ...fields, id: fields.id ?? newId() }, clock.now()))).payload;
 
-  return { reducer, save, saved, removed };
+  return { reducer, save, removed };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button, IconButton } from '../../components/Button';
 import { Warnings } from '../../components/exposure/Warnings';
@@ -55,7 +55,7 @@ export function CompareScreen({ navigation }) {
       .slice(0, LIMITS.max),
   );
   useEffect(() => change({ comparedIds: ids }), [change, ids]);
-  const add = useFilmRequest(useCallback(id => setIds(old => [...new Set([...old, id])]), []));
+  const add = useFilmRequest(id => setIds([...new Set([...ids, id])]));
 
   const inputs = reading.result;
   const rows = ids

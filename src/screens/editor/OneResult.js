@@ -4,6 +4,7 @@ import { Fault } from '../../components/fields/FieldFrame';
 import { DurationField } from '../../components/fields/NumberField';
 import { Column, Row } from '../../components/Row';
 import { useLocale } from '../../contexts/locale/LocaleContext';
+import { chosenForm } from '../../redux/films/draft/draft';
 import { readOneResult } from '../../redux/films/draft/readCurve';
 import { COLUMNS } from '../../redux/films/draft/rows';
 import { numberToText } from '../../redux/photography';
@@ -26,7 +27,7 @@ export function OneResult({ thresholdSec, smooth, onUse }) {
     // The exponent was worked out for one form, so that form is chosen with it.
     onUse({
       exponent: numberToText(exponent.value, language),
-      smooth: smooth ?? (thresholdSec > 1 ? false : null),
+      smooth: chosenForm({ smooth, thresholdSec }),
     });
     setPair(null);
   }

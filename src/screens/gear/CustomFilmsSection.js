@@ -17,8 +17,7 @@ export function CustomFilmsSection({ number, navigation }) {
   const { t } = locale;
   const films = useSelector(selectCustomFilms);
   const [listed, setListed] = useState(PAGE);
-  const [startCopy] = useState(() => copyId => navigation.push(ROUTES.stockEditor, { copyId }));
-  const pickOriginal = useFilmRequest(startCopy);
+  const pickOriginal = useFilmRequest(copyId => navigation.push(ROUTES.stockEditor, { copyId }));
   const newestFirst = [...films].sort((a, b) => b.updatedAt - a.updatedAt);
   return (
     <Section number={number} title={t('gear.customFilms')}>

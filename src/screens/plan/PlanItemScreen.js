@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { FilmButton } from '../../components/exposure/FilmButton';
@@ -23,7 +22,7 @@ export function PlanItemScreen({ route }) {
     removalText: t('plan.deleteText'),
   });
   const film = useSelector(state => selectFilm(state, form.filmId));
-  const pickFilm = useFilmRequest(useCallback(id => set('filmId', id), [set]));
+  const pickFilm = useFilmRequest(id => set('filmId', id));
   return (
     <Screen title={t(item ? 'plan.edit' : 'plan.add')} footer={footer}>
       <TextField {...field('title')} label={t('plan.itemTitle')} testID="plan-title" />

@@ -2,6 +2,7 @@ import { CommonActions, useNavigation, useRoute } from '@react-navigation/native
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useSessionActions } from '../../contexts/session/SessionContext';
+import { useHandler } from '../../contexts/useHandler';
 import { selectFilm } from '../../redux/films/slice';
 import { ROUTES } from '../routes';
 
@@ -38,15 +39,16 @@ export function useChooseFilm(picking) {
   );
 }
 
-/** Returns a function that opens the picker; `onPick` must keep its identity. */
+/** Returns a function that opens the picker, whose film goes to `onPick`. */
 export function useFilmRequest(onPick) {
   const navigation = useNavigation();
+  const deliver = useHandler(onPick);
   const pickedFilmId = useRoute().params?.pickedFilmId;
   useEffect(() => {
     if (!pickedFilmId) return;
-    onPick(pickedFilmId);
+    deliver(pickedFilmId);
     navigation.setParams({ pickedFilmId: undefined });
-  }, [pickedFilmId, onPick, navigation]);
+  }, [pickedFilmId, deliver, navigation]);
   return useOpenPicker('screen');
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { shallowEqual, useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
@@ -21,7 +21,7 @@ export function useRecordForm({ rules, record, save, remove, removalText }) {
   const confirmDelete = useConfirmDelete();
   const entries = rules.read(form, language);
 
-  const set = useCallback((name, value) => setForm(old => ({ ...old, [name]: value })), []);
+  const set = (name, value) => setForm(old => ({ ...old, [name]: value }));
 
   const leaveWith = action =>
     leave(() => {

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../contexts/locale/LocaleContext';
 import { counter } from '../../contexts/locale/quantities';
 import { useNow } from '../../contexts/useNow';
-import { actualSec, countersAt, errorStops, ranOut, targetSec } from '../../redux/photography';
+import { actualSec, countersAt, errorStops, targetSec } from '../../redux/photography';
 import { selectAlertProblem } from '../../redux/timer/alertStatus';
 
 // What the other bars, the close-at line and the buttons need of the screen's height.
@@ -81,7 +81,7 @@ export function EndedDial({ exposure }) {
 /** Counts on from the end until the real closing time is logged. */
 export function Overrun({ exposure }) {
   const { t, format } = useLocale();
-  const now = useNow(ranOut(exposure) ? exposure.endAt : null);
+  const now = useNow(exposure.endAt);
   const overSec = Math.max(0, Math.floor((now - exposure.endAt) / 1000));
   const stops = errorStops(exposure, targetSec(exposure) + overSec);
   return (

@@ -32,12 +32,14 @@ function tableDraft({ rows = [], threshold }, language) {
   };
 }
 
+/** `smooth` for a known exponent. Up to a 1 s threshold it stays open, so that raising it asks. */
+export const chosenForm = ({ smooth, thresholdSec }) =>
+  smooth ?? (thresholdSec > DEFAULT_THRESHOLD_SEC ? false : null);
+
 function entriesInUse(stock) {
   const { model, exponent, thresholdSec, lut } = stock;
   if (model === 'power' && exponent) {
-    // Up to a 1 s threshold the form has not been asked for, so raising it must still ask.
-    const smooth = stock.smooth ?? (thresholdSec > DEFAULT_THRESHOLD_SEC ? false : null);
-    return { power: { exponent, threshold: thresholdSec, smooth } };
+    return { power: { exponent, threshold: thresholdSec, smooth: chosenForm(stock) } };
   }
   if (model === 'lut') {
     const isAnchored = lut[0].corrected === lut[0].metered;

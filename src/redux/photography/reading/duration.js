@@ -1,7 +1,8 @@
+import { HOUR, MINUTE } from '../limits.js';
 import { readEntry } from './entry.js';
 import { closeUpGroups, decimalMarkOf, QUANTITY, quantityValue } from './quantity.js';
 import { withDigits } from './spelledNumbers.js';
-import { HOUR, MILLISECOND, MINUTE, SECOND, UNIT_AFTER, unitOf } from './timeUnits.js';
+import { MILLISECOND, SECOND, UNIT_AFTER, unitOf } from './timeUnits.js';
 
 const PART = new RegExp(`^(${QUANTITY}) ?(\\D*)`);
 const JOINER = /(?:,? (?:and|und|et)|[,:+又と、]) ?$/;

@@ -1,7 +1,6 @@
+import { DAY, HOUR, MINUTE } from '../limits.js';
+
 export const SECOND = 1;
-export const MINUTE = 60;
-export const HOUR = 3600;
-const DAY = 86400;
 export const MILLISECOND = 0.001;
 
 const UNIT_WORDS = [

@@ -1,7 +1,8 @@
 // Decides which column is the metered time and which columns could correct it.
 
+import { HOUR } from '../../limits.js';
 import { parseFactor, parseStops } from '../number.js';
-import { HOUR, UNIT_AFTER } from '../timeUnits.js';
+import { UNIT_AFTER } from '../timeUnits.js';
 import {
   blankCell,
   describeCell,

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { HOUR, unitOf } from '../timeUnits.js';
+import { HOUR } from '../../limits.js';
+import { unitOf } from '../timeUnits.js';
 import { describeCell, holdsPair, isBroken, isEntry, isText } from './cells.js';
 import { namesExposure, readHeading } from './headings.js';
 

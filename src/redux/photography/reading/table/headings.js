@@ -1,4 +1,5 @@
-import { HOUR, MINUTE, SECOND, unitOf } from '../timeUnits.js';
+import { HOUR, MINUTE } from '../../limits.js';
+import { SECOND, unitOf } from '../timeUnits.js';
 
 const MAX_HEADING_LENGTH = 160;
 

@@ -1,6 +1,7 @@
 // Settles what the numbers mean, one doubt at a time: column, kind of value, unit, decimal mark.
+import { HOUR, MINUTE } from '../../limits.js';
 import { provenDecimalMark } from '../quantity.js';
-import { HOUR, MINUTE, SECOND } from '../timeUnits.js';
+import { SECOND } from '../timeUnits.js';
 import { isValue, roughSeconds } from './cells.js';
 import { VALUES_OF_KIND } from './columns.js';
 import { rowsOf, settle } from './questions.js';

@@ -9,7 +9,7 @@ import { settleMeaning } from './meaning.js';
 import { splitRecords } from './records.js';
 import { findSidewaysBody } from './sideways.js';
 
-export const MAX_TABLE_KB = 100;
+const MAX_TABLE_KB = 100;
 const MAX_BYTES = MAX_TABLE_KB * 1024;
 // Far more numbers than the longest table holds: refused before any of them is read.
 const MAX_NUMBERS = MAX_ROWS * 25;
